@@ -1,0 +1,10 @@
+import { defineConfig } from 'vitest/config';
+
+// Vitest runs every *.test.ts file. Jest runs every *.test.tsx file under the phone presets.
+export default defineConfig({
+  test: {
+    include: ['{apps,packages,dev,test}/**/*.test.ts'],
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
