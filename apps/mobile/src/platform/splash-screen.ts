@@ -1,0 +1,4 @@
+/** The splash screen stays visible from launch until `hide` is called. */
+export interface SplashScreen {
+  hide(): void;
+}
