@@ -1,0 +1,91 @@
+/**
+ * A timestamp is a UTC ISO 8601 string with milliseconds and a date is `YYYY-MM-DD`, so both
+ * compare as strings. A zone conversion is slow on Hermes; date arithmetic here needs none.
+ */
+import { DateTime } from 'luxon';
+
+export const MS_PER_HOUR = 3_600_000;
+export const HOURS_PER_DAY = 24;
+const MS_PER_DAY = HOURS_PER_DAY * MS_PER_HOUR;
+
+/** One calendar day in a time zone, from `start` inclusive to `end` exclusive. */
+export interface LocalDay {
+  date: string;
+  start: string;
+  end: string;
+}
+
+export function getLocalDate(timestamp: string, timeZone: string): string {
+  const date = DateTime.fromMillis(Date.parse(timestamp), { zone: timeZone }).toISODate();
+  if (date === null) {
+    throw new RangeError(`timestamp ${timestamp} has no date in timeZone ${timeZone}`);
+  }
+  return date;
+}
+
+function getStartOfDay(date: string, timeZone: string): string {
+  return DateTime.fromISO(date, { zone: timeZone }).toJSDate().toISOString();
+}
+
+export function getLocalDay(date: string, timeZone: string): LocalDay {
+  return {
+    date,
+    start: getStartOfDay(date, timeZone),
+    end: getStartOfDay(addDays(date, 1), timeZone),
+  };
+}
+
+/** The last millisecond of `date`, for use as an `asOf` argument. */
+export function getEndOfDay(date: string, timeZone: string): string {
+  return new Date(Date.parse(getLocalDay(date, timeZone).end) - 1).toISOString();
+}
+
+/** Returns a `getLocalDate` that converts zones per distinct day instead of per timestamp. */
+export function createLocalDateResolver(timeZone: string): (timestamp: string) => string {
+  const knownDays: LocalDay[] = [];
+  return (timestamp) => {
+    const knownDay = knownDays.findLast(({ start, end }) => start <= timestamp && timestamp < end);
+    if (knownDay) return knownDay.date;
+    const day = getLocalDay(getLocalDate(timestamp, timeZone), timeZone);
+    knownDays.push(day);
+    return day.date;
+  };
+}
+
+export function addDays(date: string, dayCount: number): string {
+  return new Date(Date.parse(date) + dayCount * MS_PER_DAY).toISOString().slice(0, 10);
+}
+
+export function countDaysBetween(firstDate: string, lastDate: string): number {
+  return (Date.parse(lastDate) - Date.parse(firstDate)) / MS_PER_DAY;
+}
+
+/** Every date from `firstDate` to `lastDate`, both inclusive. */
+export function listDates(firstDate: string, lastDate: string): string[] {
+  const length = Math.max(0, countDaysBetween(firstDate, lastDate) + 1);
+  return Array.from({ length }, (_, index) => addDays(firstDate, index));
+}
+
+export function addHours(timestamp: string, hours: number): string {
+  return new Date(Date.parse(timestamp) + hours * MS_PER_HOUR).toISOString();
+}
+
+export function getHoursBetween(start: string, end: string): number {
+  return (Date.parse(end) - Date.parse(start)) / MS_PER_HOUR;
+}
+
+/** Ignores nulls, and returns null when nothing else is left. */
+export function getEarliest(timestamps: readonly (string | null)[]): string | null {
+  return timestamps.reduce(
+    (earliest, next) => (next !== null && (earliest === null || next < earliest) ? next : earliest),
+    null,
+  );
+}
+
+/** Ignores nulls, and returns null when nothing else is left. */
+export function getLatest(timestamps: readonly (string | null)[]): string | null {
+  return timestamps.reduce(
+    (latest, next) => (next !== null && (latest === null || next > latest) ? next : latest),
+    null,
+  );
+}
