@@ -1,6 +1,6 @@
 import { PermissionsAndroid, Platform, type Permission } from 'react-native';
 import { BleManager } from 'react-native-ble-plx';
-import type { Bluetooth } from './bluetooth';
+import type { Bluetooth } from '../bluetooth';
 
 const ANDROID_12_API_LEVEL = 31;
 
