@@ -76,6 +76,7 @@ export interface Progress {
 
 export interface ChamberProgress<Evaluated = PointProgress> extends Progress {
   chamberId: string;
+  severity: LossSeverity;
   points: Evaluated[];
   /** Rooms in which every point was removed, so that nothing shows them to be dry. */
   unmonitoredRoomIds: string[];
@@ -137,10 +138,14 @@ function countPoints(points: readonly PointProgress[]): Omit<Progress, 'isReadyF
 }
 
 function summarizeChamberPoints<Evaluated extends PointProgress>(
-  chamberId: string,
-  roomIds: readonly string[],
-  points: Evaluated[],
+  records: MoistureRecords,
+  chamber: MoistureRecords['chambers'][number],
+  jobPoints: readonly Evaluated[],
 ): ChamberProgress<Evaluated> {
+  const roomIds = records.rooms
+    .filter((room) => room.chamber_id === chamber.id)
+    .map(({ id }) => id);
+  const points = jobPoints.filter(({ point }) => point.chamber_id === chamber.id);
   const counts = countPoints(points);
   const pointsByRoomId = groupBy(points, ({ point }) => point.room_id);
   const unmonitoredRoomIds = roomIds.filter((roomId) =>
@@ -148,7 +153,8 @@ function summarizeChamberPoints<Evaluated extends PointProgress>(
   );
   return {
     ...counts,
-    chamberId,
+    chamberId: chamber.id,
+    severity: getChamberSeverity(records.job, chamber),
     points,
     unmonitoredRoomIds,
     isInUse: roomIds.length > 0 || points.length > 0,
@@ -165,12 +171,8 @@ export function getJobProgress<Point extends MoisturePoint, Reading extends Mois
   asOf?: string,
 ): JobProgress<PointProgress<Point, Reading>> {
   const points = evaluatePoints(records, asOf);
-  const chambers = records.chambers.map(({ id }) =>
-    summarizeChamberPoints(
-      id,
-      records.rooms.filter((room) => room.chamber_id === id).map((room) => room.id),
-      points.filter(({ point }) => point.chamber_id === id),
-    ),
+  const chambers = records.chambers.map((chamber) =>
+    summarizeChamberPoints(records, chamber, points),
   );
   const chambersInUse = chambers.filter((chamber) => chamber.isInUse);
   return {
