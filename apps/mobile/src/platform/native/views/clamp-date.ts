@@ -1,0 +1,8 @@
+export function clampDate(
+  date: Date,
+  { minimumDate, maximumDate }: { minimumDate?: Date; maximumDate?: Date },
+): Date {
+  if (minimumDate && date < minimumDate) return minimumDate;
+  if (maximumDate && date > maximumDate) return maximumDate;
+  return date;
+}
