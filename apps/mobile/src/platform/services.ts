@@ -29,7 +29,7 @@ export interface Services {
   /** Without a trailing slash. */
   serverUrl: string;
   fetch: typeof fetch;
-  createWebSocket(url: string): WebSocket;
+  createWebSocket(url: string, protocols: string[]): WebSocket;
   /** Returns a random UUID. */
   createId(): string;
   appState: AppState;

@@ -37,9 +37,11 @@ export const alertEvents = {
     point: defaultToNull(z.enum(AIR_POINTS)),
     title: z.string(),
     message: z.string(),
-    /** Identifies the occurrence, so that a phone can match an alert that it derived offline. */
+    /** Identifies the condition. Alerts that share it and are not cleared are one occurrence. */
     occurrence_key: z.string(),
     acknowledged_at: defaultToNull(timestampSchema),
+    /** When the condition ended. A `started` or `completed` alert is cleared from the start. */
+    cleared_at: defaultToNull(timestampSchema),
   },
   immutableFields: [],
   references: {},
