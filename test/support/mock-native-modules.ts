@@ -5,23 +5,34 @@ import { NativeModules } from 'react-native';
 
 const expoModulesCore = jest.requireMock('expo-modules-core');
 
-function mockExpoModule<Members extends object>(name: string, members: Members) {
-  const nativeModule: Members & { emit(eventName: string, event: unknown): void } = Object.assign(
-    new expoModulesCore.NativeModule(),
-    members,
-  );
+function registerExpoModule(name: string, nativeModule: object | null): void {
   for (const functionName of ['requireNativeModule', 'requireOptionalNativeModule']) {
     const requireOtherModule = expoModulesCore[functionName];
     expoModulesCore[functionName] = (requestedName: string) =>
       requestedName === name ? nativeModule : requireOtherModule(requestedName);
   }
+}
+
+function mockExpoModule<Members extends object>(name: string, members: Members) {
+  const nativeModule: Members & { emit(eventName: string, event: unknown): void } = Object.assign(
+    new expoModulesCore.NativeModule(),
+    { __expo_module_name__: name },
+    members,
+  );
+  registerExpoModule(name, nativeModule);
   return nativeModule;
 }
 
 function mockReactNativeModule<Members extends object>(name: string, members: Members) {
-  NativeModules[name] = { addListener: jest.fn(), removeListeners: jest.fn(), ...members };
+  const value = { addListener: jest.fn(), removeListeners: jest.fn(), ...members };
+  Object.defineProperty(NativeModules, name, { value });
   return members;
 }
+
+// jest-expo poses as Expo Go, in which expo-notifications is restricted.
+jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
+mockExpoModule('ExpoNotificationChannelGroupManager', {});
+mockExpoModule('ExpoPushTokenManager', {});
 
 mockExpoModule('ExpoCrypto', {
   randomUUID,

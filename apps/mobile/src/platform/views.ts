@@ -24,8 +24,8 @@ export interface MapProps {
 
 export interface ChartProps {
   /**
-   * Memoize it: a new object redraws the chart. Available are line series, grid, legend, tooltip,
-   * markLine and markArea.
+   * Memoize it: a new object redraws the chart. Available are line series, grid, markLine and
+   * markArea. The chart ignores touches, so its parent draws the legend and the tooltip.
    */
   option: EChartsCoreOption;
   width: number;

@@ -35,7 +35,7 @@ export function createNativeServices({
   return {
     serverUrl,
     fetch: (input, init) => fetch(input, init),
-    createWebSocket: (url) => new WebSocket(url),
+    createWebSocket: (url, protocols) => new WebSocket(url, protocols),
     createId: randomUUID,
     appState: createNativeAppState(),
     backgroundFetch: createNativeBackgroundFetch(),

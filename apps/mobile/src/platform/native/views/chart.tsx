@@ -3,10 +3,8 @@ import { init, use as registerExtension } from 'echarts/core';
 // Each module registers itself. Metro would bundle every chart type from "echarts/charts".
 import 'echarts/lib/chart/line';
 import 'echarts/lib/component/grid';
-import 'echarts/lib/component/legend';
 import 'echarts/lib/component/markArea';
 import 'echarts/lib/component/markLine';
-import 'echarts/lib/component/tooltip';
 import { useEffect, useRef, type ReactElement } from 'react';
 import type { ChartProps } from '../../views';
 
@@ -33,5 +31,5 @@ export default function Chart({ option, width, height }: ChartProps): ReactEleme
     return () => chart.dispose();
   }, [option, width, height]);
 
-  return <SvgChart ref={chartElementRef} />;
+  return <SvgChart ref={chartElementRef} handleGesture={false} />;
 }
