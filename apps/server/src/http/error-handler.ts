@@ -1,0 +1,26 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { HttpError } from './http-error';
+
+function convertToHttpError(error: FastifyError, request: FastifyRequest): HttpError {
+  if (error instanceof HttpError) return error;
+  const { statusCode = 500 } = error;
+  if (statusCode === 413) {
+    const { bodyLimit } = request.routeOptions;
+    return new HttpError('payload_too_large', `the body must have at most ${bodyLimit} bytes`);
+  }
+  if (statusCode === 415) {
+    const contentType = request.headers['content-type'];
+    return new HttpError(
+      'unsupported_media_type',
+      `this route does not accept the body's Content-Type (${contentType}) or Content-Encoding`,
+    );
+  }
+  if (statusCode < 500) return new HttpError('invalid_request', error.message);
+  request.log.error({ err: error }, 'Request failed');
+  return new HttpError('internal_error', `request ${request.id} failed on the server; retry it`);
+}
+
+export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const { statusCode, headers, code, message } = convertToHttpError(error, request);
+  void reply.status(statusCode).headers(headers).send({ error: { code, message } });
+}

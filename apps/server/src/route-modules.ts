@@ -1,0 +1,19 @@
+import type { ServerContext } from './context';
+import type { App } from './http/app';
+import { registerAccountRoutes } from './modules/accounts/account-routes';
+import { registerHealthRoutes } from './modules/health/health-routes';
+import { registerPublicLogRoutes } from './modules/share/public-log-routes';
+import { registerShareRoutes } from './modules/share/share-routes';
+import { registerSyncRoutes } from './modules/sync/sync-routes';
+import { registerTeamRoutes } from './modules/team/team-routes';
+
+export type RouteModule = (app: App, context: ServerContext) => void | Promise<void>;
+
+export const ROUTE_MODULES: RouteModule[] = [
+  registerHealthRoutes,
+  registerAccountRoutes,
+  registerTeamRoutes,
+  registerSyncRoutes,
+  registerShareRoutes,
+  registerPublicLogRoutes,
+];
