@@ -102,7 +102,10 @@ export function formatDateTime(timestamp: string, timeZone: string): string {
 
 /** "Central Daylight Time": the zone's name at `timestamp`. */
 export function formatTimeZone(timestamp: string, timeZone: string): string {
-  return formatTimestamp(timestamp, timeZone, 'ZZZZZ') || timeZone;
+  // Luxon reads the name from `formatToParts`, which Hermes on iOS splits at every space.
+  return new Intl.DateTimeFormat(LOCALE, { timeZone, year: 'numeric', timeZoneName: 'long' })
+    .format(new Date(timestamp))
+    .replace(/^\d+,?\s(at\s)?/, '');
 }
 
 // The functions below take `YYYY-MM-DD` dates, which have no zone.

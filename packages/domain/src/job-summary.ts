@@ -20,7 +20,7 @@ export interface ChamberSummary {
   affectedAir: AirSummary | null;
   /** The latest air or moisture reading that a person took in the chamber. */
   lastOnSiteReadingAt: string | null;
-  /** True while the chamber has a room or a point and is not ready for pickup. */
+  /** True while the chamber is in use and not ready for pickup. */
   isWet: boolean;
 }
 

@@ -51,6 +51,13 @@ export interface MoistureRecords<
   visits: readonly VisitTime[];
 }
 
+export interface ProgressRecords<
+  Point extends MoisturePoint = MoisturePoint,
+  Reading extends MoistureReading = MoistureReading,
+> extends MoistureRecords<Point, Reading> {
+  readings: readonly { chamber_id: string | null }[];
+}
+
 export interface PointProgress<
   Point extends MoisturePoint = MoisturePoint,
   Reading extends MoistureReading = MoistureReading,
@@ -80,7 +87,7 @@ export interface ChamberProgress<Evaluated = PointProgress> extends Progress {
   points: Evaluated[];
   /** Rooms in which every point was removed, so that nothing shows them to be dry. */
   unmonitoredRoomIds: string[];
-  /** False for a chamber with no room and no point. */
+  /** False for a chamber with no room, point or air reading. */
   isInUse: boolean;
 }
 
@@ -126,7 +133,7 @@ export function evaluatePoints<Point extends MoisturePoint, Reading extends Mois
     .sort((left, right) => left.point.point_number - right.point.point_number);
 }
 
-function countPoints(points: readonly PointProgress[]): Omit<Progress, 'isReadyForPickup'> {
+export function countPoints(points: readonly PointProgress[]): Omit<Progress, 'isReadyForPickup'> {
   const countState = (state: PointState): number =>
     points.filter((point) => point.state === state).length;
   return {
@@ -138,7 +145,7 @@ function countPoints(points: readonly PointProgress[]): Omit<Progress, 'isReadyF
 }
 
 function summarizeChamberPoints<Evaluated extends PointProgress>(
-  records: MoistureRecords,
+  records: ProgressRecords,
   chamber: MoistureRecords['chambers'][number],
   jobPoints: readonly Evaluated[],
 ): ChamberProgress<Evaluated> {
@@ -157,7 +164,10 @@ function summarizeChamberPoints<Evaluated extends PointProgress>(
     severity: getChamberSeverity(records.job, chamber),
     points,
     unmonitoredRoomIds,
-    isInUse: roomIds.length > 0 || points.length > 0,
+    isInUse:
+      roomIds.length > 0 ||
+      points.length > 0 ||
+      records.readings.some((reading) => reading.chamber_id === chamber.id),
     isReadyForPickup:
       counts.pointCount > 0 &&
       unmonitoredRoomIds.length === 0 &&
@@ -167,7 +177,7 @@ function summarizeChamberPoints<Evaluated extends PointProgress>(
 
 /** Progress of the job and of each chamber. `asOf` ignores later readings and removals. */
 export function getJobProgress<Point extends MoisturePoint, Reading extends MoistureReading>(
-  records: MoistureRecords<Point, Reading>,
+  records: ProgressRecords<Point, Reading>,
   asOf?: string,
 ): JobProgress<PointProgress<Point, Reading>> {
   const points = evaluatePoints(records, asOf);
@@ -185,7 +195,7 @@ export function getJobProgress<Point extends MoisturePoint, Reading extends Mois
 }
 
 export function getChamberProgress<Point extends MoisturePoint, Reading extends MoistureReading>(
-  records: MoistureRecords<Point, Reading>,
+  records: ProgressRecords<Point, Reading>,
   chamberId: string,
   asOf?: string,
 ): ChamberProgress<PointProgress<Point, Reading>> {

@@ -30,18 +30,13 @@ export function getUnitKey(
   return placement.equipment_id ?? placement.untracked_unit_id ?? placement.id;
 }
 
-/** Of two placements that start together, the one with the greater id is the later. */
-function isPlacedAfter(
-  other: Omit<PlacementTimes, 'removed_at'>,
-  placement: PlacementTimes,
-): boolean {
-  if (other.placed_at === placement.placed_at) return other.id > placement.id;
-  return other.placed_at > placement.placed_at;
-}
-
-/** True for a placement that was ended the moment it began. It displaces no other. */
-function isInstantaneous(placement: PlacementTimes): boolean {
-  return placement.removed_at !== null && placement.removed_at <= placement.placed_at;
+/**
+ * Of two placements that start together, the one with the greater id is the later, unless it was
+ * removed at that same moment, as in a move right after placing.
+ */
+function isPlacedAfter(other: PlacementTimes, placement: PlacementTimes): boolean {
+  if (other.placed_at !== placement.placed_at) return other.placed_at > placement.placed_at;
+  return other.id > placement.id && other.removed_at !== other.placed_at;
 }
 
 /**
@@ -54,7 +49,7 @@ export function calculateEffectiveRemovedAt(
   completedAt: string | null,
 ): string | null {
   const laterStarts = unitPlacements
-    .filter((other) => isPlacedAfter(other, placement) && !isInstantaneous(other))
+    .filter((other) => isPlacedAfter(other, placement))
     .map((other) => other.placed_at);
   const end = getEarliest([placement.removed_at, completedAt, ...laterStarts]);
   return end === null ? null : getLatest([end, placement.placed_at]);

@@ -23,8 +23,10 @@ export function getLocalDate(timestamp: string, timeZone: string): string {
   return date;
 }
 
+/** Where daylight saving repeats midnight, as in Havana, the day starts at the first one. */
 function getStartOfDay(date: string, timeZone: string): string {
-  return DateTime.fromISO(date, { zone: timeZone }).toJSDate().toISOString();
+  const midnights = DateTime.fromISO(date, { zone: timeZone }).getPossibleOffsets();
+  return new Date(Math.min(...midnights.map((midnight) => midnight.toMillis()))).toISOString();
 }
 
 export function getLocalDay(date: string, timeZone: string): LocalDay {
