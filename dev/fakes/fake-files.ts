@@ -1,0 +1,73 @@
+import type { FilePath, Files, TransferOptions } from '@drying/mobile/src/platform/files';
+import { TransferTimeoutError } from '@drying/mobile/src/platform/files';
+import { fromByteArray } from 'base64-js';
+
+export type FileBytes = Uint8Array<ArrayBuffer>;
+
+/** Where the bytes are kept: a Map in tests, IndexedDB in the preview. */
+export interface FileStore {
+  get(path: FilePath): FileBytes | undefined;
+  set(path: FilePath, bytes: FileBytes): Promise<void>;
+  delete(path: FilePath): Promise<void>;
+  getUri(path: FilePath): string;
+}
+
+export function createFakeFiles(store: FileStore, sendRequest: typeof fetch): Files {
+  function getBytes(path: FilePath): FileBytes {
+    const bytes = store.get(path);
+    if (bytes === undefined) throw new Error(`No file exists at path "${path}"`);
+    return bytes;
+  }
+
+  async function transfer(
+    { url, token, inactivityTimeoutMs, signal }: TransferOptions,
+    request: { method: string; headers?: Record<string, string>; body?: FileBytes },
+  ): Promise<Response> {
+    const controller = new AbortController();
+    const timeout = setTimeout(
+      () => controller.abort(new TransferTimeoutError(inactivityTimeoutMs)),
+      inactivityTimeoutMs,
+    );
+    signal?.throwIfAborted();
+    signal?.addEventListener('abort', () => controller.abort(signal.reason));
+    const headers = { ...request.headers, authorization: `Bearer ${token}` };
+    try {
+      return await sendRequest(url, { ...request, headers, signal: controller.signal });
+    } finally {
+      clearTimeout(timeout);
+    }
+  }
+
+  return {
+    getUri: store.getUri,
+    exists: async (path) => store.get(path) !== undefined,
+    write: (path, content) =>
+      store.set(
+        path,
+        typeof content === 'string' ? new TextEncoder().encode(content) : new Uint8Array(content),
+      ),
+    readBytes: async (path) => getBytes(path),
+    readBase64: async (path) => fromByteArray(getBytes(path)),
+    readText: async (path) => new TextDecoder().decode(getBytes(path)),
+    async move(sourcePath, destinationPath) {
+      await store.set(destinationPath, getBytes(sourcePath));
+      await store.delete(sourcePath);
+    },
+    delete: store.delete,
+    async upload(options) {
+      const body = getBytes(options.path);
+      const headers = { 'content-type': options.contentType };
+      const response = await transfer(options, { method: 'PUT', headers, body });
+      options.onProgress?.(body.length, body.length);
+      return { status: response.status, body: await response.text() };
+    },
+    async download(options) {
+      const response = await transfer(options, { method: 'GET' });
+      if (!response.ok) return { status: response.status, body: await response.text() };
+      const bytes = new Uint8Array(await response.arrayBuffer());
+      options.onProgress?.(bytes.length, bytes.length);
+      await store.set(options.path, bytes);
+      return { status: response.status, body: '' };
+    },
+  };
+}

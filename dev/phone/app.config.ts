@@ -1,0 +1,7 @@
+import 'tsx/cjs';
+import type { ExpoConfig } from 'expo/config';
+import { createAppConfig } from '../../apps/mobile/app.config';
+
+export default function getAppConfig(): ExpoConfig {
+  return createAppConfig({ assetDirectory: '../../apps/mobile/assets' });
+}
