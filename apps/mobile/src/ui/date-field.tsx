@@ -92,7 +92,7 @@ export function DateField({
           onCancel={() => setIsPicking(false)}
           onConfirm={(date) => {
             setIsPicking(false);
-            onChange(serialize(DateTime.fromJSDate(date, { zone: timeZone, locale: 'en-US' })));
+            onChange(serialize(DateTime.fromJSDate(date, { zone: timeZone }).setLocale('en-US')));
           }}
         />
       )}

@@ -41,17 +41,22 @@ export function ScreenHeader({
 interface TabHeaderProps {
   title: string;
   subtitle?: string;
+  /** Shown beside the title. */
+  status?: ReactNode;
   children?: ReactNode;
 }
 
 /** The large header of a tab's root screen. */
-export function TabHeader({ title, subtitle, children }: TabHeaderProps): ReactElement {
+export function TabHeader({ title, subtitle, status, children }: TabHeaderProps): ReactElement {
   return (
     <Row style={styles.tabHeader}>
       <Column isFlexible>
-        <Text role="heading" variant="display" numberOfLines={1}>
-          {title}
-        </Text>
+        <Row gap="md">
+          <Text role="heading" variant="display" numberOfLines={1}>
+            {title}
+          </Text>
+          {status}
+        </Row>
         {subtitle ? (
           <Text variant="caption" color="muted" numberOfLines={2} maxScale={1.4}>
             {subtitle}

@@ -77,6 +77,7 @@ export const TYPOGRAPHY = {
   note: { font: FONTS.medium, size: 13, lineHeight: 18, tracking: 0, maxScale: 2 },
   captionStrong: { font: FONTS.semibold, size: 13, lineHeight: 18, tracking: 0, maxScale: 2 },
   caption: { font: FONTS.regular, size: 13, lineHeight: 18, tracking: 0, maxScale: 2 },
+  tab: { font: FONTS.medium, size: 12, lineHeight: 16, tracking: -0.1, maxScale: 1.15 },
 } as const;
 
 export type TextVariant = keyof typeof TYPOGRAPHY;

@@ -1,0 +1,1 @@
+export { EquipmentControlScreen as default } from '../../../../features/equipment-control/equipment-control-screen';

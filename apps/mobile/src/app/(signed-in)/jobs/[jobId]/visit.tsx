@@ -1,0 +1,1 @@
+export { VisitEntryScreen as default } from '../../../../features/visit-entry/visit-entry-screen';

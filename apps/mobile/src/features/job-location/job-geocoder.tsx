@@ -1,0 +1,3 @@
+export function JobGeocoder(): null {
+  return null;
+}

@@ -1,0 +1,109 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '../../ui/button';
+import { ListGroup } from '../../ui/list';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+import { describeAutoState } from '../equipment-scan/auto-readings-notice';
+import { EntryRow } from './entry-row';
+import type { AutoReading } from './use-auto-fill';
+import type { VisitEntryStore } from './visit-entry-store';
+import { OUTSIDE_SECTION_ID, type VisitRow, type VisitSection } from './visit-form';
+
+interface SectionRowsProps {
+  store: VisitEntryStore;
+  jobId: string;
+  section: VisitSection;
+  readingsByRowKey: ReadonlyMap<string, AutoReading>;
+  /** Notices, which scroll with the rows. */
+  children: ReactNode;
+}
+
+/** The rows of one section. The focused row is kept in the middle, between its neighbours. */
+export function SectionRows({
+  store,
+  jobId,
+  section,
+  readingsByRowKey,
+  children,
+}: SectionRowsProps): ReactElement {
+  const scrollView = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const viewportHeight = useRef(0);
+  const focusedRowView = useRef<View>(null);
+
+  const revealRow = useCallback((rowView: View) => {
+    focusedRowView.current = rowView;
+    if (!content.current || viewportHeight.current === 0) return;
+    rowView.measureLayout(content.current, (_left, top, _width, height) => {
+      const y = Math.max(0, Math.min(top, top - (viewportHeight.current - height) / 2));
+      scrollView.current?.scrollTo({ y });
+    });
+  }, []);
+
+  function renderRows(rows: VisitRow[]): ReactElement {
+    return (
+      <ListGroup>
+        {rows.map((row) => {
+          const reading = readingsByRowKey.get(row.key);
+          return (
+            <EntryRow
+              key={row.key}
+              store={store}
+              sectionId={section.id}
+              row={row}
+              unitNote={reading ? describeAutoState(reading) : null}
+              onReveal={revealRow}
+            />
+          );
+        })}
+      </ListGroup>
+    );
+  }
+
+  return (
+    <ScrollView
+      ref={scrollView}
+      style={styles.scrollView}
+      onLayout={({ nativeEvent }) => {
+        viewportHeight.current = nativeEvent.layout.height;
+        if (focusedRowView.current) revealRow(focusedRowView.current);
+      }}
+    >
+      <View ref={content} style={styles.content}>
+        {children}
+        {section.groups.map(({ key, title, rows }) =>
+          title === null ? (
+            <View key={key}>{renderRows(rows)}</View>
+          ) : (
+            <Section key={key} title={title}>
+              {renderRows(rows)}
+            </Section>
+          ),
+        )}
+        {section.id === OUTSIDE_SECTION_ID ? (
+          <Text variant="caption" color="muted" style={styles.note}>
+            Outside air is taken once and shown with every chamber. Skip any reading you do not
+            need.
+          </Text>
+        ) : (
+          <Button
+            variant="tinted"
+            icon={Plus}
+            label="Add moisture point"
+            onPress={() => router.push(`/jobs/${jobId}/points/new?chamberId=${section.id}`)}
+          />
+        )}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flex: 1 },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  note: { padding: SPACING.xs },
+});

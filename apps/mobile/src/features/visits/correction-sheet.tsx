@@ -1,0 +1,126 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useSession } from '../../session/hooks';
+import { Button } from '../../ui/button';
+import { ChipScroller } from '../../ui/chips';
+import { FormTextField } from '../../ui/form-fields';
+import { Column, Row } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { showToast } from '../../ui/toast';
+import { useInlineAction } from '../../ui/use-action';
+import { useConfirmDiscard } from '../../ui/use-unsaved-changes-guard';
+import { createCorrectionSchema, getCorrectionTexts } from './correction-form';
+import type { ReadingItem } from './visit-readings';
+import { correctReading, type Correction } from './visit-repository';
+
+const COMMON_REASONS = ['Typing mistake', 'Wrong point', 'Meter not settled'].map((label) => ({
+  value: label,
+  label,
+}));
+
+interface CorrectionSheetProps {
+  item: ReadingItem;
+  onClose: () => void;
+}
+
+export function CorrectionSheet({ item, onClose }: CorrectionSheetProps): ReactElement {
+  const session = useSession();
+  const confirmDiscard = useConfirmDiscard();
+  const { control, formState, handleSubmit, setValue, watch } = useForm({
+    resolver: zodResolver(createCorrectionSchema(item)),
+    defaultValues: getCorrectionTexts(item),
+  });
+  const { isDirty } = formState;
+  const save = useInlineAction(async (correction: Correction) => {
+    await correctReading(session, item, correction);
+    onClose();
+    showToast('success', correction.voided ? 'Reading voided' : 'Correction saved');
+  });
+
+  async function close(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
+
+  const footer = (
+    <Row align="stretch">
+      {!item.reading.voided && (
+        <Button
+          variant="danger"
+          label="Void"
+          accessibilityLabel="Void reading"
+          onPress={handleSubmit(({ correction_reason }) =>
+            save.run({ correction_reason, voided: true }),
+          )}
+          style={{ flex: 1 }}
+        />
+      )}
+      <Button
+        label="Save correction"
+        isBusy={save.isRunning}
+        onPress={handleSubmit((values) => save.run({ ...values, voided: false }))}
+        style={{ flex: 2 }}
+      />
+    </Row>
+  );
+
+  // The decimal pad of iOS has no minus sign, which a temperature needs.
+  return (
+    <Sheet title={`Correct ${item.title}`} onClose={() => void close()} footer={footer}>
+      <Text color="muted">
+        The report prints the new value, and notes the original and your reason.
+      </Text>
+      {item.kind === 'air' ? (
+        <Row align="flex-start" gap="md">
+          <Column isFlexible>
+            <FormTextField
+              control={control}
+              name="temp_f"
+              label="Temperature"
+              suffix="°F"
+              keyboardType="numbers-and-punctuation"
+              selectTextOnFocus
+            />
+          </Column>
+          <Column isFlexible>
+            <FormTextField
+              control={control}
+              name="rh"
+              label="Humidity"
+              suffix="%"
+              inputMode="decimal"
+              selectTextOnFocus
+            />
+          </Column>
+        </Row>
+      ) : (
+        <FormTextField
+          control={control}
+          name="value"
+          label="Reading"
+          inputMode="decimal"
+          selectTextOnFocus
+        />
+      )}
+      {item.kind === 'air' && item.reading.surface_temp_f !== null && (
+        <FormTextField
+          control={control}
+          name="surface_temp_f"
+          label="Coldest surface"
+          suffix="°F"
+          keyboardType="numbers-and-punctuation"
+        />
+      )}
+      <FormTextField control={control} name="correction_reason" label="Reason" />
+      <ChipScroller
+        label="Common reasons"
+        options={COMMON_REASONS}
+        value={watch('correction_reason')}
+        onChange={(reason) => setValue('correction_reason', reason, { shouldValidate: true })}
+      />
+      {save.errorMessage && <Notice tone="danger" message={save.errorMessage} />}
+    </Sheet>
+  );
+}
