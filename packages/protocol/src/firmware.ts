@@ -1,10 +1,10 @@
 /** Firmware releases, as `GET /firmware?model=` lists them. */
 import { z } from 'zod';
-import { idSchema, nameSchema, timestampSchema } from './fields';
+import { createIntegerSchema, idSchema, nameSchema, timestampSchema } from './fields';
 
-export const MAX_FIRMWARE_BYTE_COUNT = 4 * 1024 * 1024;
+const MAX_FIRMWARE_BYTE_COUNT = 4 * 1024 * 1024;
 
-export const firmwareVersionSchema = z
+const firmwareVersionSchema = z
   .string()
   .regex(/^\d{1,6}(\.\d{1,6}){0,3}$/, 'must be numbers separated by dots, such as 2.4.0');
 
@@ -12,7 +12,7 @@ export const firmwareReleaseSchema = z.object({
   id: idSchema,
   model: nameSchema,
   version: firmwareVersionSchema,
-  size_bytes: z.int().positive(),
+  size_bytes: createIntegerSchema({ min: 1, max: MAX_FIRMWARE_BYTE_COUNT }),
   sha256: z.hash('sha256'),
   published_at: timestampSchema,
 });

@@ -19,12 +19,16 @@ const MAX_CONNECT_ATTEMPT_COUNT = 3;
 export type DisconnectedPhase =
   'connecting' | 'out_of_range' | 'connect_failed' | 'unreadable' | BluetoothProblem;
 
-/** While disconnected, `status` is the last one received, or null before the first connection. */
+/** A lost connection keeps the last `status` and `info`. Both are null before the first one. */
 export type ControlState =
-  | { phase: 'connected'; status: DehumidifierStatus; info: UnitInfo }
-  | { phase: DisconnectedPhase; status: DehumidifierStatus | null };
+  | { phase: 'connected' | DisconnectedPhase; status: DehumidifierStatus; info: UnitInfo }
+  | { phase: DisconnectedPhase; status: null; info: null };
 
-export const INITIAL_CONTROL_STATE: ControlState = { phase: 'connecting', status: null };
+export const INITIAL_CONTROL_STATE: ControlState = {
+  phase: 'connecting',
+  status: null,
+  info: null,
+};
 
 export interface ControlSessionOptions {
   serial: string;
@@ -161,7 +165,7 @@ export class ControlSession {
   }
 
   private setPhase(phase: DisconnectedPhase): void {
-    this.setState({ phase, status: this.state.status });
+    this.setState({ ...this.state, phase });
   }
 
   private setState(state: ControlState): void {

@@ -10,8 +10,7 @@ export type FirmwareFailure =
   'battery_low' | 'download_failed' | 'checksum_mismatch' | 'connection_lost' | 'rejected';
 
 export type FirmwareProgress =
-  | { status: 'downloading' }
-  | { status: 'transferring'; sentByteCount: number; totalByteCount: number };
+  { status: 'downloading' } | { status: 'transferring'; percent: number };
 
 export type FirmwareResult =
   { status: 'installed'; version: string } | { status: 'failed'; failure: FirmwareFailure };
@@ -30,8 +29,11 @@ async function transferImage(
   image: Uint8Array,
   { connection, release, onProgress }: FirmwareInstallOptions,
 ): Promise<void> {
+  let reportedPercent = -1;
   for (let offset = 0; offset < image.length; offset += FIRMWARE_CHUNK_BYTE_COUNT) {
-    onProgress({ status: 'transferring', sentByteCount: offset, totalByteCount: image.length });
+    const percent = Math.floor((100 * offset) / image.length);
+    if (percent > reportedPercent) onProgress({ status: 'transferring', percent });
+    reportedPercent = percent;
     const value = createFirmwareChunk(image, release.sha256, offset);
     await connection.sendCommand({ cmd: 'fw_chunk', value });
   }

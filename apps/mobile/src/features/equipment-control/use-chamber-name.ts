@@ -1,0 +1,14 @@
+import { useDatabaseQuery } from '../../database/hooks/use-database-query';
+import { useRows } from '../../database/hooks/use-rows';
+
+/** The name of the chamber in which a unit is placed, or null when it is on no job. */
+export function useChamberName(equipmentId: string): string | null {
+  const placement = useRows('placements').find(({ equipment_id }) => equipment_id === equipmentId);
+  const chamberId = placement?.chamber_id;
+  const query = useDatabaseQuery(
+    ['chambers'],
+    async (database) => (chamberId ? database.getRow('chambers', chamberId) : null),
+    [chamberId],
+  );
+  return query.status === 'ready' ? (query.data?.name ?? null) : null;
+}
