@@ -1,0 +1,140 @@
+/**
+ * The `job_summaries` table: `summarizeJob` of each open job, kept current by every transaction.
+ * A release that changes `JobSummary` empties the table in a migration; opening then refills it.
+ */
+import { groupBy } from '@drying/domain/collections';
+import { summarizeJob, type JobSummary } from '@drying/domain/job-summary';
+import type { JobTableName, Row } from '@drying/protocol/tables';
+import type { SqliteConnection } from '../platform/sqlite';
+import { findRows, IN_JSON_LIST, replaceRecords } from './statements';
+import type { Transaction } from './transaction';
+
+/** Maps a job id to its summary. Null marks a job that is no longer open. */
+export type SummaryChanges = Map<string, JobSummary | null>;
+
+const JOB_IDS = 'SELECT value FROM json_each(?)';
+
+// A gateway stores thousands of readings per job, and a summary needs only the recent ones. Both
+// conditions select what people entered, what they corrected, and the gateway's recent readings.
+const AIR_READING_CONDITION = `id IN (
+  WITH job_ids AS (${JOB_IDS}),
+  entered AS (
+    SELECT id, supersedes_id FROM readings WHERE job_id IN job_ids AND source IN ('manual', 'ble')
+  ),
+  corrected AS (SELECT supersedes_id FROM entered WHERE supersedes_id IS NOT NULL)
+  SELECT id FROM entered
+  UNION ALL SELECT supersedes_id FROM corrected
+  UNION ALL SELECT (
+    SELECT id FROM readings
+    WHERE job_id = chambers.job_id AND source = 'gateway' AND chamber_id = chambers.id
+      AND point = 'affected' AND deleted_at IS NULL AND id NOT IN corrected
+    ORDER BY taken_at DESC, created_at DESC, id DESC LIMIT 1
+  ) FROM chambers WHERE job_id IN job_ids
+)`;
+
+const POINT_GATEWAY_READINGS = `moisture_readings
+  WHERE job_id = point.job_id AND source = 'gateway' AND moisture_point_id = point.id
+    AND deleted_at IS NULL`;
+
+// A point's state compares its latest reading with the newest one at least 42 hours older.
+const MOISTURE_READING_CONDITION = `id IN (
+  WITH job_ids AS (${JOB_IDS}),
+  entered AS (
+    SELECT id, supersedes_id FROM moisture_readings
+    WHERE job_id IN job_ids AND source IN ('manual', 'ble')
+  ),
+  windows AS MATERIALIZED (
+    SELECT id, job_id, (
+      SELECT max(taken_at) FROM ${POINT_GATEWAY_READINGS} AND taken_at <= (
+        SELECT strftime('%Y-%m-%dT%H:%M:%fZ', max(taken_at), '-48 hours')
+        FROM ${POINT_GATEWAY_READINGS}
+      )
+    ) AS start FROM moisture_points AS point WHERE job_id IN job_ids
+  )
+  SELECT id FROM entered
+  UNION ALL SELECT supersedes_id FROM entered WHERE supersedes_id IS NOT NULL
+  UNION ALL SELECT reading.id FROM windows CROSS JOIN moisture_readings AS reading
+    WHERE reading.job_id = windows.job_id AND source = 'gateway'
+      AND moisture_point_id = windows.id AND taken_at >= coalesce(start, '')
+)`;
+
+async function calculateSummaries(
+  connection: SqliteConnection,
+  company: Row<'companies'>,
+  jobs: Row<'jobs'>[],
+): Promise<Map<string, JobSummary>> {
+  async function loadByJobId<Name extends JobTableName>(
+    table: Name,
+    condition = `job_id IN (${JOB_IDS})`,
+  ): Promise<Map<string | null, Row<Name>[]>> {
+    const rows = await findRows(connection, table, `${condition} ORDER BY created_at, id`, [
+      JSON.stringify(jobs.map((job) => job.id)),
+    ]);
+    return groupBy(rows, (row) => row.job_id);
+  }
+
+  const chambers = await loadByJobId('chambers');
+  const rooms = await loadByJobId('rooms');
+  const standards = await loadByJobId('dry_standards');
+  const points = await loadByJobId('moisture_points');
+  const visits = await loadByJobId('visits');
+  const readings = await loadByJobId('readings', AIR_READING_CONDITION);
+  const moistureReadings = await loadByJobId('moisture_readings', MOISTURE_READING_CONDITION);
+
+  return new Map(
+    jobs.map((job) => [
+      job.id,
+      summarizeJob({
+        company,
+        job,
+        chambers: chambers.get(job.id) ?? [],
+        rooms: rooms.get(job.id) ?? [],
+        dry_standards: standards.get(job.id) ?? [],
+        moisture_points: points.get(job.id) ?? [],
+        visits: visits.get(job.id) ?? [],
+        readings: readings.get(job.id) ?? [],
+        moisture_readings: moistureReadings.get(job.id) ?? [],
+      }),
+    ]),
+  );
+}
+
+export async function loadSummaries(connection: SqliteConnection): Promise<SummaryChanges> {
+  const records = await connection.getAllAsync<{ job_id: string; summary: string }>(
+    'SELECT job_id, summary FROM job_summaries',
+    [],
+  );
+  return new Map(records.map((record) => [record.job_id, JSON.parse(record.summary)]));
+}
+
+/** Recomputes and stores the summaries that the transaction's changes affect. */
+export async function refreshSummaries({
+  connection,
+  changedJobIds,
+  changedTables,
+}: Transaction): Promise<SummaryChanges> {
+  // The company's tolerances set the dry goals of every job.
+  const isCompanyChanged = changedTables.has('companies');
+  if (changedJobIds.size === 0 && !isCompanyChanged) return new Map();
+
+  const jobIdsJson = JSON.stringify([...changedJobIds]);
+  const openJobs = isCompanyChanged
+    ? await findRows(connection, 'jobs', 'completed_at IS NULL', [])
+    : await findRows(connection, 'jobs', `completed_at IS NULL AND id ${IN_JSON_LIST}`, [
+        jobIdsJson,
+      ]);
+  const [company] = await findRows(connection, 'companies', 'true', []);
+  const summaries =
+    company && openJobs.length > 0 ? await calculateSummaries(connection, company, openJobs) : [];
+
+  const staleRecords = await connection.getAllAsync<{ job_id: string }>(
+    `DELETE FROM job_summaries WHERE job_id ${IN_JSON_LIST} RETURNING job_id`,
+    [jobIdsJson],
+  );
+  const records = [...summaries].map(([jobId, summary]) => [jobId, JSON.stringify(summary)]);
+  await replaceRecords(connection, 'job_summaries', ['job_id', 'summary'], records);
+
+  const changes: SummaryChanges = new Map(staleRecords.map((record) => [record.job_id, null]));
+  for (const [jobId, summary] of summaries) changes.set(jobId, summary);
+  return changes;
+}

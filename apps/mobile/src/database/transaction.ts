@@ -1,0 +1,54 @@
+import type { TableName } from '@drying/protocol/tables';
+import type { SqliteConnection } from '../platform/sqlite';
+import { getOrCreate } from './collections';
+import { encodeRows, getColumns, getJobId, type AnyRow } from './row-codec';
+import { IN_JSON_LIST, replaceRecords } from './statements';
+
+/** A table whose changes listeners can observe. */
+export type ObservedTable = TableName | 'local_values' | 'sync_queue' | 'sync_scopes';
+
+/** The user whose database this is. */
+export interface Author {
+  userId: string;
+  companyId: string;
+}
+
+/** An open SQLite transaction. It records what it changes, so that memory can follow the commit. */
+export class Transaction {
+  /** The new rows by table and id. Null marks a row that no longer exists. */
+  readonly changedRows = new Map<TableName, Map<string, AnyRow | null>>();
+  readonly changedTables = new Set<ObservedTable>();
+  readonly changedJobIds = new Set<string>();
+  hasQueuedOperations = false;
+
+  constructor(
+    readonly connection: SqliteConnection,
+    readonly author: Author,
+  ) {}
+
+  async putRows(table: TableName, rows: AnyRow[]): Promise<void> {
+    await replaceRecords(this.connection, table, getColumns(table), encodeRows(table, rows));
+    for (const row of rows) this.recordChange(table, row.id, getJobId(table, row), row);
+  }
+
+  /** Removes rows without leaving tombstones. `column` holds one of `values` in each of them. */
+  async removeRows(table: TableName, column: 'id' | 'job_id', values: string[]): Promise<void> {
+    if (values.length === 0) return;
+    const removedRows = await this.connection.getAllAsync<AnyRow>(
+      `DELETE FROM ${table} WHERE ${column} ${IN_JSON_LIST} RETURNING *`,
+      [JSON.stringify(values)],
+    );
+    for (const row of removedRows) this.recordChange(table, row.id, getJobId(table, row), null);
+  }
+
+  private recordChange(
+    table: TableName,
+    id: string,
+    jobId: string | null,
+    row: AnyRow | null,
+  ): void {
+    getOrCreate(this.changedRows, table, () => new Map()).set(id, row);
+    this.changedTables.add(table);
+    if (jobId !== null) this.changedJobIds.add(jobId);
+  }
+}
