@@ -1,4 +1,20 @@
+import { evaluateChamber } from '@drying/domain/findings';
 import type { JobRecords } from '@drying/protocol/tables';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
+import { FindingGroup } from './finding-group';
 
-export const FindingList: (props: { records: JobRecords; chamberId: string }) => ReactElement | null = () => null;
+interface FindingListProps {
+  records: JobRecords;
+  chamberId: string;
+}
+
+/** What to do next in a chamber. A closed job has no findings. */
+export function FindingList({ records, chamberId }: FindingListProps): ReactElement | null {
+  const chamber = records.chambers.find(({ id }) => id === chamberId);
+  const findings = useMemo(
+    () =>
+      chamber && records.job.completed_at === null ? evaluateChamber(records, chamber.id) : [],
+    [records, chamber],
+  );
+  return chamber ? <FindingGroup findings={findings} chamber={chamber} /> : null;
+}
