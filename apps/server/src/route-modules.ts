@@ -1,7 +1,10 @@
 import type { ServerContext } from './context';
 import type { App } from './http/app';
 import { registerAccountRoutes } from './modules/accounts/account-routes';
+import { registerAlertRoutes } from './modules/alerts/alert-routes';
+import { registerGatewayRoutes } from './modules/gateways/gateway-routes';
 import { registerHealthRoutes } from './modules/health/health-routes';
+import { registerLogoRoutes } from './modules/logo/logo-routes';
 import { registerPublicLogRoutes } from './modules/share/public-log-routes';
 import { registerShareRoutes } from './modules/share/share-routes';
 import { registerSyncRoutes } from './modules/sync/sync-routes';
@@ -14,6 +17,9 @@ export const ROUTE_MODULES: RouteModule[] = [
   registerAccountRoutes,
   registerTeamRoutes,
   registerSyncRoutes,
+  registerAlertRoutes,
+  registerGatewayRoutes,
   registerShareRoutes,
   registerPublicLogRoutes,
+  registerLogoRoutes,
 ];

@@ -7,6 +7,7 @@ export const PUBLIC_PAGE_HEADERS = {
     "default-src 'none'",
     "style-src 'unsafe-inline'",
     "img-src 'self' data:",
+    'font-src data:',
     "base-uri 'none'",
     "form-action 'none'",
     "frame-ancestors 'none'",

@@ -1,0 +1,10 @@
+import type { DryingLog } from '@drying/report/drying-log';
+import type { ReportImages } from '@drying/report/render-report';
+
+/** The URLs are relative to `/drying-logs/<token>`, so they hold behind any proxy path. */
+export function listPublicImages({ records }: DryingLog, token: string): ReportImages {
+  return {
+    logo: records.company.logo_url === null ? null : `${token}/logo`,
+    photos: new Map(),
+  };
+}

@@ -1,0 +1,33 @@
+export interface Sample {
+  timeMs: number;
+  value: number;
+  /** False for a gateway reading. */
+  isOnSite: boolean;
+}
+
+/** About one bucket per four pixels of a phone's plot. */
+const DEFAULT_BUCKET_COUNT = 80;
+
+/**
+ * Keeps the lowest and the highest sample of each time bucket, both ends, and every on-site
+ * sample. Averaging and LTTB can both drop a spike. `samples` must be ordered by time.
+ */
+export function downsample(samples: Sample[], bucketCount = DEFAULT_BUCKET_COUNT): Sample[] {
+  const first = samples[0];
+  const last = samples.at(-1);
+  if (!first || !last || samples.length <= 2 * bucketCount) return samples;
+
+  const bucketWidthMs = (last.timeMs - first.timeMs + 1) / bucketCount;
+  const buckets = new Map<number, { lowest: Sample; highest: Sample }>();
+  for (const sample of samples) {
+    const bucketIndex = Math.floor((sample.timeMs - first.timeMs) / bucketWidthMs);
+    const bucket = buckets.get(bucketIndex);
+    if (!bucket) buckets.set(bucketIndex, { lowest: sample, highest: sample });
+    else if (sample.value < bucket.lowest.value) bucket.lowest = sample;
+    else if (sample.value > bucket.highest.value) bucket.highest = sample;
+  }
+
+  const extremes = [...buckets.values()].flatMap(({ lowest, highest }) => [lowest, highest]);
+  const keptSamples = new Set([first, last, ...extremes]);
+  return samples.filter((sample) => sample.isOnSite || keptSamples.has(sample));
+}

@@ -1,0 +1,13 @@
+import Papa from 'papaparse';
+
+export type CsvCell = string | number | null;
+
+/** Excel reads a file as UTF-8 only when it starts with this mark. */
+const BYTE_ORDER_MARK = '\uFEFF';
+/** Papa Parse's default pattern misses a formula that contains a line break or follows a space. */
+const FORMULA_PATTERN = /^(\s*[=+\-@]|[\t\r])/;
+
+/** Text that a spreadsheet would run as a formula gets an apostrophe. Numbers stay numbers. */
+export function toCsv(rows: CsvCell[][]): string {
+  return `${BYTE_ORDER_MARK}${Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
+}

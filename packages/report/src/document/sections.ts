@@ -1,0 +1,25 @@
+import type { FunctionComponent } from 'preact';
+import { ChamberSections } from '../sections/chamber-section';
+import { DryStandardsSection } from '../sections/dry-standards-section';
+import { EquipmentSection } from '../sections/equipment-section';
+import { RecommendationsSection } from '../sections/recommendations-section';
+import { RoomsSection } from '../sections/rooms-section';
+import { SummarySection } from '../sections/summary-section';
+import { UnitsSection } from '../sections/units-section';
+import { VisitsSection } from '../sections/visits-section';
+import type { SectionProps } from './layout';
+
+/** The report from top to bottom. A section with nothing to say renders null. */
+export const SECTIONS: FunctionComponent<SectionProps>[] = [
+  SummarySection,
+  EquipmentSection,
+  ChamberSections,
+  RoomsSection,
+  DryStandardsSection,
+  RecommendationsSection,
+  UnitsSection,
+  VisitsSection,
+];
+
+/** Style sheets that only one section needs. */
+export const SECTION_STYLES: string[] = [];

@@ -1,0 +1,23 @@
+/** The one HTML document behind the PDF, the in-app preview and the public page. */
+import { h } from 'preact';
+import { render } from 'preact-render-to-string';
+import { NoticePage, type Notice } from './document/notice-page';
+import { ReportPage } from './document/report-page';
+import type { DryingLog } from './drying-log';
+
+const DOCTYPE = '<!doctype html>';
+
+/** Image sources: data URIs on the phone, URLs on the public page. */
+export interface ReportImages {
+  logo: string | null;
+  /** By photo id. A photo without an entry is not shown. */
+  photos: ReadonlyMap<string, string>;
+}
+
+export function renderReport(log: DryingLog, images: ReportImages): string {
+  return DOCTYPE + render(h(ReportPage, { log, images }));
+}
+
+export function renderNoticePage(notice: Notice): string {
+  return DOCTYPE + render(h(NoticePage, { notice }));
+}

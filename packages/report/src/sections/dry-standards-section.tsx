@@ -1,0 +1,40 @@
+/** @jsxImportSource preact */
+import { suggestDryGoal } from '@drying/domain/dry-goals';
+import { formatNumber } from '@drying/domain/formatting';
+import { MOISTURE_SCALE_LABELS } from '@drying/domain/labels';
+import type { VNode } from 'preact';
+import { DataTable, type Column } from '../document/data-table';
+import { Section, type SectionProps } from '../document/layout';
+
+const COLUMNS: Column[] = [
+  { label: 'Material', kind: 'text' },
+  { label: 'Standard', kind: 'number' },
+  { label: 'Goal', kind: 'number' },
+  { label: 'Scale', kind: 'number' },
+];
+
+export function DryStandardsSection({ log }: SectionProps): VNode | null {
+  const { dry_standards: standards, company } = log.records;
+  if (standards.length === 0) return null;
+  const rows = standards.map((standard) => {
+    const author = log.getUserName(standard.user_id);
+    const origin = [standard.location, author && `by ${author}`].filter(Boolean).join(', ');
+    return [
+      [standard.material, origin && <span class="muted"> · {origin}</span>],
+      formatNumber(standard.value),
+      formatNumber(suggestDryGoal(standard, company)),
+      MOISTURE_SCALE_LABELS[standard.moisture_scale],
+    ];
+  });
+  return (
+    <Section title="Dry standards">
+      <DataTable
+        columns={COLUMNS}
+        rows={rows}
+        notes={[
+          'A dry standard is a reading of the same material in an unaffected area. The goal adds a tolerance to it; a point can have a goal of its own.',
+        ]}
+      />
+    </Section>
+  );
+}
