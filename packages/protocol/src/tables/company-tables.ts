@@ -1,3 +1,4 @@
+import { DRY_GOAL_TOLERANCE_RANGE } from '@drying/domain/limits';
 import { BILLING_RULES, ROLES } from '@drying/domain/vocabulary';
 import { z } from 'zod';
 import {
@@ -11,7 +12,7 @@ import {
 } from '../fields';
 import { ADMINS, MEMBERS, NOBODY, type TableDeclaration } from './table-declaration';
 
-const toleranceSchema = createNumberSchema({ min: 0, max: 100 });
+const toleranceSchema = createNumberSchema(DRY_GOAL_TOLERANCE_RANGE);
 
 export const companies = {
   scope: 'company',

@@ -5,10 +5,11 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useSession } from '../../session/hooks';
+import { EditFormScreen } from '../../ui/edit-form-screen';
 import { FormDateField, FormTextField } from '../../ui/form-fields';
 import { Text } from '../../ui/text';
-import { JobEditForm } from './job-edit-form';
 import { JobLoader } from './job-loader';
+import { updateJob } from './job-repository';
 
 const claimFormSchema = z.object({
   customer_name: shortTextSchema,
@@ -21,7 +22,7 @@ const claimFormSchema = z.object({
 });
 
 function ClaimForm({ job }: { job: Row<'jobs'> }): ReactElement {
-  const { clock } = useSession();
+  const session = useSession();
   const form = useForm<z.infer<typeof claimFormSchema>>({
     resolver: zodResolver(claimFormSchema),
     defaultValues: claimFormSchema.parse(job),
@@ -29,7 +30,11 @@ function ClaimForm({ job }: { job: Row<'jobs'> }): ReactElement {
   const { control } = form;
 
   return (
-    <JobEditForm title="Claim details" job={job} form={form}>
+    <EditFormScreen
+      title="Claim details"
+      form={form}
+      onSave={(values) => updateJob(session, job.id, values)}
+    >
       <Text color="muted">All optional. They print at the top of the report.</Text>
       <FormTextField
         control={control}
@@ -64,7 +69,7 @@ function ClaimForm({ job }: { job: Row<'jobs'> }): ReactElement {
         label="Date of loss"
         mode="date"
         timeZone={job.time_zone}
-        maximumDate={clock.now()}
+        maximumDate={session.clock.now()}
         isOptional
       />
       <FormTextField
@@ -73,7 +78,7 @@ function ClaimForm({ job }: { job: Row<'jobs'> }): ReactElement {
         label="Source of loss"
         placeholder="Supply line, roof leak, sewer backup"
       />
-    </JobEditForm>
+    </EditFormScreen>
   );
 }
 

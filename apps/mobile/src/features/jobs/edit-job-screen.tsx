@@ -5,11 +5,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useServices } from '../../platform/services-context';
+import { useSession } from '../../session/hooks';
+import { EditFormScreen } from '../../ui/edit-form-screen';
 import { FormChoiceField } from '../../ui/form-fields';
-import { JobEditForm } from './job-edit-form';
 import { jobFormSchema, type JobFormValues } from './job-form';
 import { JobFormFields } from './job-form-fields';
 import { JobLoader } from './job-loader';
+import { updateJob } from './job-repository';
 
 const TIME_ZONE_LABELS: Record<string, string> = {
   'America/New_York': 'Eastern',
@@ -22,6 +24,7 @@ const TIME_ZONE_LABELS: Record<string, string> = {
 };
 
 function EditJobForm({ job }: { job: Row<'jobs'> }): ReactElement {
+  const session = useSession();
   const phoneTimeZone = useServices().clock.getTimeZone();
   const { name, address, loss_class, category, start_date, target_date, time_zone, billing_rule } =
     job;
@@ -41,7 +44,11 @@ function EditJobForm({ job }: { job: Row<'jobs'> }): ReactElement {
   const timeZones = new Set([...Object.keys(TIME_ZONE_LABELS), time_zone, phoneTimeZone]);
 
   return (
-    <JobEditForm title="Edit job" job={job} form={form}>
+    <EditFormScreen
+      title="Edit job"
+      form={form}
+      onSave={(values) => updateJob(session, job.id, values)}
+    >
       <JobFormFields control={form.control} />
       <FormChoiceField
         control={form.control}
@@ -61,7 +68,7 @@ function EditJobForm({ job }: { job: Row<'jobs'> }): ReactElement {
         appearance="chips"
         options={BILLING_RULES.map((value) => ({ value, label: BILLING_RULE_LABELS[value] }))}
       />
-    </JobEditForm>
+    </EditFormScreen>
   );
 }
 

@@ -1,0 +1,1 @@
+export { DryingSettingsScreen as default } from '../../../features/company/drying-settings-screen';

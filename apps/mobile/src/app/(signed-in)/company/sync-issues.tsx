@@ -1,0 +1,1 @@
+export { SyncIssuesScreen as default } from '../../../features/sync-issues/sync-issues-screen';

@@ -1,0 +1,1 @@
+export { CreateCompanyScreen as default } from '../../features/auth/create-company-screen';
