@@ -3,6 +3,9 @@ import { RUUVI_MODEL } from '@drying/protocol/ruuvi';
 import type { UnitStatus } from '@drying/protocol/unit-profile';
 import type { NearbyUnit } from './nearby-unit-reader';
 
+/** Short enough that a unit which is switched on during the scan is still offered. */
+export const SCAN_REFRESH_INTERVAL_MS = 5_000;
+
 /** `unavailable` is a unit that is placed on an open job, or retired. */
 export type InventoryState = 'unknown' | 'available' | 'unavailable';
 

@@ -2,16 +2,18 @@ import { createEquipmentId } from '@drying/domain/identifiers';
 import type { InsertValues } from '@drying/protocol/tables';
 import type { UnitStatus, UnitType } from '@drying/protocol/unit-profile';
 import { useMemo, useState } from 'react';
-import { getOffer, isOfferCandidate, type InventoryState } from '../../bluetooth/auto-select';
+import {
+  getOffer,
+  isOfferCandidate,
+  SCAN_REFRESH_INTERVAL_MS,
+  type InventoryState,
+} from '../../bluetooth/auto-select';
 import type { NearbyUnit, NearbyUnitsState } from '../../bluetooth/nearby-unit-reader';
 import type { ScannerState } from '../../bluetooth/scanner';
 import { useRows } from '../../database/hooks/use-rows';
 import { useCompany } from '../../session/hooks';
 import { getNewEquipmentValues } from '../equipment-contacts/reported-values';
 import { useNearbyUnitReader } from './use-nearby-unit-reader';
-
-/** Short enough that a unit which is switched on during the scan is still offered. */
-export const SCAN_REFRESH_INTERVAL_MS = 5_000;
 
 export interface ScannedUnit {
   serial: string;

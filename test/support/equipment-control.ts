@@ -1,0 +1,34 @@
+import { createEquipmentId } from '@drying/domain/identifiers';
+import { screen } from '@testing-library/react-native';
+import {
+  SimulatedDehumidifier,
+  type DehumidifierState,
+} from '../../dev/equipment/simulated-dehumidifier';
+import { navigate } from './interactions';
+import { saveJob, saveRow } from './job-operations';
+import { createCompany, launchApp } from './render-app';
+
+const SERIAL = 'DH-2231';
+
+/** Launches a phone beside one running dehumidifier that is placed on a job. */
+export async function launchBesideDehumidifier(state: Partial<DehumidifierState> = {}) {
+  const admin = await createCompany();
+  const equipmentId = createEquipmentId(admin.company.id, SERIAL);
+  await saveRow(admin, 'equipment', { serial: SERIAL, power: true });
+  const job = await saveJob(admin);
+  await saveRow(admin, 'placements', { ...job, equipment_id: equipmentId });
+  const phone = await launchApp(admin);
+  const unit = new SimulatedDehumidifier(SERIAL, state);
+  phone.bluetooth.units.push(unit);
+
+  const openControl = () => navigate(`/equipment/${equipmentId}/control`);
+  async function connectUnit() {
+    await openControl();
+    await screen.findByText('Connected');
+  }
+  return { admin, phone, unit, jobId: job.job_id, openControl, connectUnit };
+}
+
+export function getSwitchValue(label: string): boolean {
+  return screen.getByLabelText(label).props.value;
+}
