@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import type { SessionResponse } from '@drying/protocol/auth';
 import type {
+  ErrorDetails,
   OperationResult,
   SyncChanges,
   SyncOperation,
@@ -166,4 +167,14 @@ export function createDelete(table: TableName, id: string): SyncOperation {
 export function groupOperations(...operations: SyncOperation[]): SyncOperation[] {
   const transactionId = randomUUID();
   return operations.map((operation) => ({ ...operation, transaction_id: transactionId }));
+}
+
+/** Reduces each result to `applied` or its rejection code. */
+export function getOutcomes(results: OperationResult[]): string[] {
+  return results.map((result) => (result.status === 'applied' ? 'applied' : result.error.code));
+}
+
+/** Reduces a response to its status and error code, such as `403 forbidden`. */
+export function getFailure({ status, body }: ApiResponse): string {
+  return `${status} ${(body as { error?: ErrorDetails }).error?.code}`;
 }

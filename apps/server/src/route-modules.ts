@@ -2,6 +2,7 @@ import type { ServerContext } from './context';
 import type { App } from './http/app';
 import { registerAccountRoutes } from './modules/accounts/account-routes';
 import { registerAlertRoutes } from './modules/alerts/alert-routes';
+import { registerFirmwareRoutes } from './modules/firmware/firmware-routes';
 import { registerGatewayRoutes } from './modules/gateways/gateway-routes';
 import { registerHealthRoutes } from './modules/health/health-routes';
 import { registerLogoRoutes } from './modules/logo/logo-routes';
@@ -19,6 +20,7 @@ export const ROUTE_MODULES: RouteModule[] = [
   registerSyncRoutes,
   registerAlertRoutes,
   registerGatewayRoutes,
+  registerFirmwareRoutes,
   registerShareRoutes,
   registerPublicLogRoutes,
   registerLogoRoutes,

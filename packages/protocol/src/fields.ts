@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 const YEAR_RANGE: NumberRange = { min: 1970, max: 2999 };
 const YEAR_MESSAGE = `must be in the years ${YEAR_RANGE.min} to ${YEAR_RANGE.max}`;
+const UTC_MILLISECONDS_SUFFIX = /\.\d{3}Z$/;
 
 // PostgreSQL text holds no NUL, and its JSON parser rejects an unpaired surrogate.
 const UNSTORABLE_CHARACTER = /[\0\ud800-\udfff]/u;
@@ -12,6 +13,11 @@ const UNSTORABLE_CHARACTER = /[\0\ud800-\udfff]/u;
 function hasSupportedYear(isoText: string): boolean {
   const year = Number(isoText.slice(0, 4));
   return year >= YEAR_RANGE.min && year <= YEAR_RANGE.max;
+}
+
+/** Phones send the normalized form, and parsing it again would be the main cost of a reading. */
+function normalizeTimestamp(isoText: string): string {
+  return UTC_MILLISECONDS_SUFFIX.test(isoText) ? isoText : new Date(isoText).toISOString();
 }
 
 export function createTextSchema(maxLength: number): z.ZodString {
@@ -60,8 +66,8 @@ export const timestampSchema = z.iso
     abort: true,
     error: 'must be an ISO 8601 timestamp with an offset, such as 2026-10-06T14:10:00Z',
   })
-  .refine(hasSupportedYear, { error: YEAR_MESSAGE, abort: true })
-  .overwrite((text) => new Date(text).toISOString());
+  .overwrite(normalizeTimestamp)
+  .refine(hasSupportedYear, { error: YEAR_MESSAGE, abort: true });
 
 export const timeZoneSchema = shortTextSchema.refine(
   (name) => IANAZone.isValidZone(name),

@@ -1,4 +1,5 @@
 /** The database's tables as Kysely sees them. */
+import type { FirmwareRelease } from '@drying/protocol/firmware';
 import { ROW_SCHEMAS } from '@drying/protocol/row-schemas';
 import { TABLE_NAMES, type Row, type TableName } from '@drying/protocol/tables';
 import type { Generated, Kysely } from 'kysely';
@@ -16,6 +17,7 @@ export interface DatabaseSchema extends SyncedTables {
   sync_epoch: { epoch: string };
   company_counters: { company_id: string; last_change_number: Generated<number> };
   applied_operations: { company_id: string; id: string };
+  firmware_releases: FirmwareRelease & { image: Buffer };
   credentials: {
     company_id: string;
     user_id: string;

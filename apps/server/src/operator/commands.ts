@@ -1,4 +1,8 @@
 import type { DatabaseConnection } from '../database/connection';
+import {
+  PUBLISH_FIRMWARE_COMMAND,
+  WITHDRAW_FIRMWARE_COMMAND,
+} from '../modules/firmware/firmware-commands';
 import { replaceSyncEpoch } from '../modules/sync/sync-repository';
 
 export interface OperatorCommand {
@@ -17,4 +21,6 @@ export const OPERATOR_COMMANDS: OperatorCommand[] = [
     description: 'Run after restoring a backup, so that phones upload what the backup lacks.',
     run: async ({ database }) => `sync_epoch is now ${await replaceSyncEpoch(database)}`,
   },
+  PUBLISH_FIRMWARE_COMMAND,
+  WITHDRAW_FIRMWARE_COMMAND,
 ];

@@ -61,6 +61,18 @@ CREATE TABLE rate_limits (
   expire bigint
 );
 
+-- Shared by all companies.
+CREATE TABLE firmware_releases (
+  id uuid PRIMARY KEY,
+  model text NOT NULL,
+  version text NOT NULL,
+  size_bytes integer NOT NULL,
+  sha256 text NOT NULL,
+  published_at timestamptz(3) NOT NULL,
+  image bytea NOT NULL
+);
+CREATE UNIQUE INDEX ON firmware_releases (lower(model), version);
+
 CREATE TABLE companies (${SYNC_COLUMNS},
   name text NOT NULL,
   phone text NOT NULL,
@@ -192,6 +204,7 @@ CREATE TABLE dry_standards (${JOB_COLUMNS},
   material text NOT NULL,
   moisture_scale text NOT NULL,
   value double precision NOT NULL,
+  dry_goal double precision,
   location text NOT NULL,
   user_id uuid
 );
@@ -376,6 +389,9 @@ CREATE INDEX ON alert_events (equipment_id, company_id) WHERE equipment_id IS NO
 CREATE INDEX ON alert_events (company_id, alert_number);
 CREATE INDEX ON alert_events (occurrence_key, company_id, cleared_at);
 
+CREATE INDEX ON placements (company_id, equipment_id)
+  WHERE equipment_type = 'gateway' AND effective_removed_at IS NULL AND deleted_at IS NULL;
+
 CREATE TABLE gateway_tokens (
   company_id uuid NOT NULL,
   gateway_id uuid NOT NULL,
@@ -397,6 +413,7 @@ CREATE TABLE gateway_samples (
   received_at timestamptz(3) NOT NULL,
   measurement jsonb NOT NULL,
   placement_id uuid,
+  target_key text,
   reading_id uuid,
   PRIMARY KEY (company_id, id)
 );

@@ -1,7 +1,7 @@
 /** Keeps `status` and the summary counts on each job row current. */
 import { groupBy } from '@drying/domain/collections';
 import { getJobStatus } from '@drying/domain/job-status';
-import { getJobProgress } from '@drying/domain/moisture-progress';
+import { countPoints, evaluatePoints } from '@drying/domain/moisture-progress';
 import type { Row } from '@drying/protocol/tables';
 import { matchIds } from '../../database/company-repository';
 import type { CompanyTransaction } from '../../database/company-transaction';
@@ -52,7 +52,7 @@ export async function updateJobSummaries(transaction: CompanyTransaction): Promi
   const getSourceRows = await loadSourceRows(transaction, jobIds);
   const summaries = jobs.map((job) => {
     const rows = getSourceRows(job.id);
-    const progress = getJobProgress({ company, job, ...rows });
+    const progress = countPoints(evaluatePoints({ company, job, ...rows }));
     return {
       id: job.id,
       status: getJobStatus(job, rows.visits.length > 0, transaction.now),

@@ -1,5 +1,7 @@
 import type { ServerContext } from '../../context';
 import type { CompanyTransaction } from '../../database/company-transaction';
+import { applyChangeAlerts } from '../alerts/change-alerts';
+import { reattributeSamples } from '../gateways/reattribution';
 import { updateEffectiveRemovals } from '../jobs/effective-removals';
 import { updateJobSummaries } from '../jobs/job-summaries';
 import { purgeDeletedJobs } from './purge';
@@ -9,8 +11,10 @@ type AfterPushStep = (transaction: CompanyTransaction, context: ServerContext) =
 
 const AFTER_PUSH_STEPS: AfterPushStep[] = [
   updateEffectiveRemovals,
+  reattributeSamples,
   updateJobSummaries,
   purgeDeletedJobs,
+  applyChangeAlerts,
 ];
 
 /** Runs inside the sync transaction, so what the steps derive commits with its cause. */

@@ -2,12 +2,11 @@
 import type { TableName } from '@drying/protocol/tables';
 import { applyServerValues } from '../../database/company-transaction';
 import { getLaterTimestamp } from '../../database/field-versions';
-import type { StoredRow } from '../../database/schema';
 import type { Member } from '../accounts/authentication';
 import { Rejection, type Operation } from './operation';
 import { requirePermission } from './permissions';
 import { listReferencesTo } from './references';
-import type { WorkingSet } from './working-set';
+import type { AnyRow, WorkingSet } from './working-set';
 
 const READING_TABLES: TableName[] = ['readings', 'moisture_readings'];
 
@@ -21,10 +20,7 @@ function hasReadings(rows: WorkingSet, table: TableName, id: string): boolean {
   });
 }
 
-function createTombstone<Name extends TableName>(
-  row: StoredRow<Name>,
-  deletedAt: string,
-): StoredRow<Name> {
+function createTombstone(row: AnyRow, deletedAt: string): AnyRow {
   return {
     ...row,
     updated_at: getLaterTimestamp(row.updated_at, deletedAt),
@@ -36,7 +32,7 @@ function createTombstone<Name extends TableName>(
 function deleteWithDependents(
   rows: WorkingSet,
   table: TableName,
-  row: StoredRow<TableName>,
+  row: AnyRow,
   deletedAt: string,
 ): void {
   rows.put(table, createTombstone(row, deletedAt));

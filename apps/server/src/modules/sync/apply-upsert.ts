@@ -64,8 +64,8 @@ function putRow(
   row: AnyRow,
 ): void {
   const applyRule = TABLE_RULES[operation.table] as
-    ((write: Write<TableName>) => Values | void) | undefined;
-  const derivedValues = applyRule?.({ operation, member, rows, previous, row } as Write<TableName>);
+    ((write: Record<keyof Write<TableName>, unknown>) => Values | void) | undefined;
+  const derivedValues = applyRule?.({ operation, member, rows, previous, row });
   rows.put(operation.table, Object.assign(row, derivedValues));
 }
 

@@ -60,10 +60,12 @@ export async function loadWorkingSet(
   const jobIdsByTable = createIdsByTable();
   for (const operation of operations) {
     const storedRow: AnyRow | undefined = rows.get(operation.table, operation.rowId);
+    const jobTables = listJobTablesToLoad(operation, storedRow);
+    if (!storedRow && jobTables.length === 0) continue;
     const jobId = getJobId(operation, storedRow);
     if (jobId === undefined) continue;
     if (!rowIds.jobs.has(jobId)) unloadedJobIds.add(jobId);
-    for (const table of listJobTablesToLoad(operation, storedRow)) jobIdsByTable[table].add(jobId);
+    for (const table of jobTables) jobIdsByTable[table].add(jobId);
   }
   await rows.load('jobs', 'id', unloadedJobIds);
   for (const table of JOB_TABLE_NAMES) await rows.load(table, 'job_id', jobIdsByTable[table]);

@@ -53,7 +53,7 @@ export class WorkingSet {
         (row) => isMatch(row) && !changedRows.has(row.id),
       ),
       ...[...changedRows.values()].filter(isMatch),
-    ] as StoredRow<Name>[];
+    ] as unknown as StoredRow<Name>[];
   }
 
   /** Marks the row as changed, so that phones pull it even if its values are the same. */
