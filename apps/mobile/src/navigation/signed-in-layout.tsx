@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AlertDelivery } from '../features/alerts/alert-delivery';
 import { JobGeocoder } from '../features/job-location/job-geocoder';
+import { LogoDownloader } from '../features/logo/logo-downloader';
 import { PhotoUploader } from '../features/photos/photo-uploader';
 import { useAuth } from '../session/hooks';
 
@@ -14,6 +15,7 @@ export function SignedInLayout(): ReactElement | null {
       <AlertDelivery />
       <PhotoUploader />
       <JobGeocoder />
+      <LogoDownloader />
     </>
   );
 }

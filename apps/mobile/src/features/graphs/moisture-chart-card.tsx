@@ -1,0 +1,79 @@
+import { estimateDryTime } from '@drying/domain/dry-estimate';
+import { formatNumber, formatRelativeDate } from '@drying/domain/formatting';
+import type { PointProgress } from '@drying/domain/moisture-progress';
+import { POINT_STATE_LABELS, type PointState } from '@drying/domain/point-state';
+import { getLocalDate } from '@drying/domain/time';
+import { createMoistureChart } from '@drying/report/charts/line-chart';
+import { useMemo, type ReactElement } from 'react';
+import { useNow } from '../../session/use-now';
+import { Badge } from '../../ui/badge';
+import { Text } from '../../ui/text';
+import type { Tone } from '../../ui/theme';
+import { ChartCard, FirstReadingNotice, hasTrend } from './chart-card';
+import { TouchChart } from './touch-chart';
+
+const CHART_HEIGHT = 172;
+
+const STATE_TONES: Record<PointState, Tone> = {
+  drying: 'primary',
+  stalled: 'warning',
+  dry: 'success',
+  removed: 'neutral',
+};
+
+interface MoistureChartCardProps {
+  progress: PointProgress;
+  timeZone: string;
+  /** A closed job gets no estimate. */
+  isJobClosed?: boolean;
+}
+
+/** An estimate that has passed without a new reading counts as today. */
+function EstimateBadge({ dryAt, timeZone }: { dryAt: string; timeZone: string }): ReactElement {
+  const now = useNow();
+  const day = formatRelativeDate(
+    getLocalDate(dryAt < now ? now : dryAt, timeZone),
+    getLocalDate(now, timeZone),
+  );
+  return <Badge tone="primary" label={`Estimated dry ${day === 'Today' ? 'today' : day}`} />;
+}
+
+export function MoistureChartCard({
+  progress,
+  timeZone,
+  isJobClosed = false,
+}: MoistureChartCardProps): ReactElement {
+  const { point, state, goal, latestValue } = progress;
+  const { chart, dryAt } = useMemo(() => {
+    const estimate = isJobClosed ? null : estimateDryTime([progress], timeZone);
+    return { chart: createMoistureChart(progress, timeZone, estimate), dryAt: estimate };
+  }, [progress, timeZone, isJobClosed]);
+  const stateBadge = (chart || state === 'removed') && (
+    <Badge tone={STATE_TONES[state]} label={POINT_STATE_LABELS[state]} />
+  );
+
+  return (
+    <ChartCard
+      title={`${point.point_number} · ${point.label}, ${point.material}`}
+      value={latestValue === null ? null : formatNumber(latestValue)}
+      unit={point.moisture_scale === 'percent' ? '%' : 'relative'}
+      badge={dryAt === null ? stateBadge : <EstimateBadge dryAt={dryAt} timeZone={timeZone} />}
+    >
+      {chart && (
+        <TouchChart
+          chart={chart}
+          title={`Point ${point.point_number} chart`}
+          height={CHART_HEIGHT}
+          timeZone={timeZone}
+          formatValue={formatNumber}
+        />
+      )}
+      {chart && !hasTrend(chart) && state === 'drying' && <FirstReadingNotice />}
+      {goal === null && state !== 'removed' && (
+        <Text variant="caption" color="muted">
+          No dry goal yet. Add a dry standard for this material to get one.
+        </Text>
+      )}
+    </ChartCard>
+  );
+}
