@@ -14,6 +14,7 @@ import {
   checkJobDeletion,
   checkMoistureScale,
   checkPermission,
+  checkPlacementTimes,
   listDependentChanges,
 } from './write-rules';
 
@@ -106,15 +107,13 @@ export class SavePlanner {
   }
 
   private async addDelete(change: Change, row: AnyRow): Promise<void> {
-    checkPermission(change, this.user);
-    if (change.table === 'jobs') {
-      // The job's rows stay until the server confirms, because it may refuse.
-      await checkJobDeletion(this.rows, row as Row<'jobs'>, this.user);
-    } else {
-      const dependentChanges = await listDependentChanges(this.rows, change.table, row);
-      for (const dependentChange of dependentChanges) await this.addChange(dependentChange);
-    }
     await this.addOperation(change, row, this.nowMs);
+    // A job's rows stay until the server confirms its deletion.
+    if (change.table === 'jobs') return checkJobDeletion(this.rows, row as Row<'jobs'>, this.user);
+    // The server cascades by itself. These operations exist so that a rejection can undo the
+    // cascade here, and they follow the delete so that they cannot weaken the server's checks.
+    const dependentChanges = await listDependentChanges(this.rows, change.table, row);
+    for (const dependentChange of dependentChanges) await this.addChange(dependentChange);
   }
 
   private async addOperation(change: Change, row: AnyRow | null, timeMs: number): Promise<void> {
@@ -130,6 +129,7 @@ export class SavePlanner {
     const newRow = applyOperation(row, operation, this.transaction.author);
     if (newRow === null) return;
     await checkMoistureScale(this.rows, change, newRow);
+    if (table === 'placements') checkPlacementTimes(newRow as Row<'placements'>);
     this.rows.setRow(table, newRow);
     this.operations.push({ ...operation, jobId: getJobId(table, newRow), updatedAtMs });
   }

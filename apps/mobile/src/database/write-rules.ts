@@ -57,18 +57,42 @@ export async function checkMoistureScale(
   if (change.table !== 'moisture_points') return;
 
   checkMoistureRange('dry_goal', row.dry_goal, row.moisture_scale);
-  if (change.kind === 'update' && 'moisture_scale' in change.values) {
-    const jobId = String(row.job_id);
-    const readings = await rows.findJobRows(
-      'moisture_readings',
-      jobId,
-      'moisture_point_id',
-      row.id,
-    );
-    if (readings.length > 0) {
-      throw new SaveError('scale_in_use', `moisture point ${row.id} has readings`);
-    }
+  const changesScale = change.kind === 'update' && 'moisture_scale' in change.values;
+  if (changesScale && (await hasMoistureReadings(rows, row))) {
+    throw new SaveError('scale_in_use', `moisture point ${row.id} has readings`);
   }
+}
+
+export function checkPlacementTimes({ placed_at, removed_at }: Row<'placements'>): void {
+  if (removed_at === null || removed_at >= placed_at) return;
+  throw new SaveError(
+    'invalid_value',
+    `removed_at must not be before placed_at ${placed_at}, received ${removed_at}`,
+  );
+}
+
+async function hasMoistureReadings(rows: WorkingRows, point: AnyRow): Promise<boolean> {
+  const jobId = String(point.job_id);
+  const readings = await rows.findJobRows(
+    'moisture_readings',
+    jobId,
+    'moisture_point_id',
+    point.id,
+  );
+  return readings.length > 0;
+}
+
+/** The readings of a room's or a chamber's points count as its own. */
+async function containsReadings(
+  rows: WorkingRows,
+  table: TableName,
+  children: AnyRow[],
+): Promise<boolean> {
+  if (table !== 'moisture_points') {
+    return children.length > 0 && (table === 'readings' || table === 'moisture_readings');
+  }
+  for (const point of children) if (await hasMoistureReadings(rows, point)) return true;
+  return false;
 }
 
 export async function checkJobDeletion(
@@ -84,7 +108,7 @@ export async function checkJobDeletion(
   }
 }
 
-/** Returns the changes that must precede the deletion of a job-scoped `row`. */
+/** Returns the changes that follow from the deletion of a job-scoped `row`. */
 export async function listDependentChanges(
   rows: WorkingRows,
   table: TableName,
@@ -95,8 +119,7 @@ export async function listDependentChanges(
     const { references, fields, permissions } = TABLES[childTable] as TableDeclaration;
     for (const field of Object.keys(references).filter((name) => references[name] === table)) {
       const children = await rows.findJobRows(childTable, String(row.job_id), field, row.id);
-      if (children.length === 0) continue;
-      if (childTable === 'readings' || childTable === 'moisture_readings') {
+      if (await containsReadings(rows, childTable, children)) {
         throw new SaveError('has_readings', `${table} row ${row.id} has readings`);
       }
       // The server removes the append-only rows, which no operation can.

@@ -3,6 +3,7 @@ import type { TableDeclaration } from '@drying/protocol/tables/table-declaration
 import type { Change } from '../database/changes';
 import { parseOperation, type QueueEntry } from '../database/operation-queue';
 import type { AnyRow, FieldValues } from '../database/row-codec';
+import { SaveError } from '../database/save-error';
 import { findRows, loadStoredRows } from '../database/statements';
 import type { SqliteConnection } from '../platform/sqlite';
 import { COPYABLE_TABLES } from './deleted-jobs';
@@ -82,7 +83,8 @@ export class SaveMover {
 
     const row = (await loadStoredRows(this.connection, table, [id])).get(id);
     if (row?.job_id === this.targetJobId && row.deleted_at === null) return id;
-    if (!row || !COPYABLE_TABLES.some((name) => name === table)) return null;
+    if (!COPYABLE_TABLES.some((name) => name === table)) return null;
+    if (!row) throw new SaveError('reference_not_found', `${table} row ${id} does not exist`);
 
     const values = await this.mapReferences(table, row, changes);
     const match = await this.findMatch(table, values);

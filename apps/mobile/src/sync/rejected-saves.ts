@@ -53,6 +53,27 @@ export async function listSavesWithDependents(
   return saves;
 }
 
+/** Returns `saveId` and the ids of the rejected saves whose rows it needs. */
+export async function listPrerequisiteSaveIds(
+  { connection }: Transaction,
+  saveId: string,
+): Promise<Set<string>> {
+  const saveIds = new Set([saveId]);
+  const requiredIds = new Set<string>();
+  for (const save of groupBySave(await listEntries(connection, 'rejected')).reverse()) {
+    const isIncluded = save.some(
+      (entry) =>
+        entry.save_id === saveId || (entry.kind === 'insert' && requiredIds.has(entry.row_id)),
+    );
+    if (!isIncluded) continue;
+    for (const entry of save) {
+      saveIds.add(entry.save_id);
+      for (const id of listRequiredRowIds(entry)) requiredIds.add(id);
+    }
+  }
+  return saveIds;
+}
+
 /** Queues rejected saves and their dependents again, in their original order. */
 export async function requeueSaves(transaction: Transaction, saveIds: Set<string>): Promise<void> {
   const entries = (await listSavesWithDependents(transaction, saveIds)).flat();

@@ -6,7 +6,7 @@ import type { Database } from '../database/database';
 import { deleteEntries, listEntries, parseOperation } from '../database/operation-queue';
 import { loadStoredRows } from '../database/statements';
 import { isMovableInsert, SaveMover } from './move-save';
-import { listSavesWithDependents, requeueSaves } from './rejected-saves';
+import { listPrerequisiteSaveIds, listSavesWithDependents, requeueSaves } from './rejected-saves';
 
 export interface SyncIssue {
   id: string;
@@ -59,8 +59,9 @@ export function retrySyncIssue({ database }: IssueContext, issueId: string): Pro
 }
 
 /**
- * Saves the issue's new rows, and those of its dependents, to another job. The chambers, rooms and
- * points that they refer to are matched by name or copied. Edits to the old job remain an issue.
+ * Saves the issue's new rows to another job, with those of the issues that it needs or that need
+ * it. Other chambers, rooms and points that they refer to are matched by name or copied. Edits to
+ * the old job's own rows remain an issue.
  */
 export function moveSyncIssue(
   { database, createId }: IssueContext,
@@ -69,7 +70,8 @@ export function moveSyncIssue(
 ): Promise<void> {
   return database.write(async (transaction) => {
     const mover = new SaveMover(transaction.connection, targetJobId, createId);
-    for (const save of await listSavesWithDependents(transaction, new Set([issueId]))) {
+    const saveIds = await listPrerequisiteSaveIds(transaction, issueId);
+    for (const save of await listSavesWithDependents(transaction, saveIds)) {
       const { changes, movedEntries } = await mover.moveSave(save);
       await deleteEntries(transaction, movedEntries);
       await database.saveInTransaction(transaction, changes, 'atomic');

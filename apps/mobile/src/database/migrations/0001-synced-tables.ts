@@ -144,6 +144,7 @@ CREATE TABLE dry_standards (
   material TEXT NOT NULL,
   moisture_scale TEXT NOT NULL,
   value REAL NOT NULL,
+  dry_goal REAL,
   location TEXT NOT NULL,
   user_id TEXT
 );
