@@ -8,6 +8,9 @@ export interface TaskPayloads {
   send_email: Email;
   send_sign_in_code: { email: string };
   delete_media: { prefix: string };
+  check_overdue_jobs: object;
+  check_silent_units: object;
+  delete_expired_samples: object;
 }
 
 export interface TaskOptions {
