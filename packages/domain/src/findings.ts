@@ -19,6 +19,9 @@ import {
 } from './recommendations';
 import { getHoursBetween } from './time';
 
+export const STALLED_POINT_ACTION =
+  'Look for trapped water, and open or remove the material if you find it.';
+
 export interface FindingRecords extends Omit<MoistureRecords, keyof SizingRecords>, SizingRecords {
   readings: readonly AirReading[];
   equipment: readonly { id: string; serial: string }[];
@@ -43,7 +46,7 @@ function checkStall(progress: PointProgress): Finding[] {
       subjectId: point.id,
       numbers: { value: latest.value, earlierValue: earlier.value, goal, hours },
       message: `Point ${point.point_number}, ${point.label}, has stalled: ${change}, goal ${formatNumber(goal)}.`,
-      nextAction: 'Look for trapped water, and open or remove the material if you find it.',
+      nextAction: STALLED_POINT_ACTION,
     },
   ];
 }

@@ -59,6 +59,35 @@ export interface EquipmentComparison {
 
 type Capacity = Pick<UnitRating, 'technology' | 'capacity_ppd' | 'capacity_cfm'>;
 
+export function getQuickRecommendation(
+  rooms: readonly WorksheetRoom[],
+  lossClass: number,
+): Recommendation {
+  const { pintsPerDay, airMoverCount } = calculateQuickEstimate(rooms, lossClass);
+  return {
+    source: 'quick',
+    pintsPerDay,
+    conventionalPintsPerDay: pintsPerDay,
+    desiccantCfm: calculateWorksheet(rooms, lossClass).dehumidification.desiccant.capacity,
+    airMovers: { min: airMoverCount, max: airMoverCount },
+  };
+}
+
+export function getWorksheetRecommendation(
+  rooms: readonly WorksheetRoom[],
+  lossClass: number,
+): Recommendation {
+  const { airMovers, dehumidification } = calculateWorksheet(rooms, lossClass);
+  return {
+    source: 'worksheet',
+    pintsPerDay:
+      dehumidification.lgr.capacity ?? calculateQuickEstimate(rooms, lossClass).pintsPerDay,
+    conventionalPintsPerDay: dehumidification.conventional.capacity,
+    desiccantCfm: dehumidification.desiccant.capacity,
+    airMovers,
+  };
+}
+
 /** The worksheet once a wet area is entered, else the accepted estimate, else the quick one. */
 export function getRecommendation(
   records: Omit<SizingRecords, 'placements'>,
@@ -69,27 +98,36 @@ export function getRecommendation(
   if (!chamber || rooms.length === 0) return null;
 
   const lossClass = getChamberSeverity(records.job, chamber).loss_class;
-  const quickEstimate = calculateQuickEstimate(rooms, lossClass);
-  const { airMovers, dehumidification } = calculateWorksheet(rooms, lossClass);
-  const desiccantCfm = dehumidification.desiccant.capacity;
-  if (rooms.some(hasWetAreas)) {
-    return {
-      source: 'worksheet',
-      pintsPerDay: dehumidification.lgr.capacity ?? quickEstimate.pintsPerDay,
-      conventionalPintsPerDay: dehumidification.conventional.capacity,
-      desiccantCfm,
-      airMovers,
-    };
-  }
-  const pintsPerDay = chamber.recommended_pints_per_day ?? quickEstimate.pintsPerDay;
-  const airMoverCount = chamber.recommended_air_mover_count ?? quickEstimate.airMoverCount;
+  if (rooms.some(hasWetAreas)) return getWorksheetRecommendation(rooms, lossClass);
+  const quick = getQuickRecommendation(rooms, lossClass);
+  const pintsPerDay = chamber.recommended_pints_per_day;
+  if (pintsPerDay === null) return quick;
+  const airMoverCount = chamber.recommended_air_mover_count ?? quick.airMovers.min;
   return {
-    source: chamber.recommended_pints_per_day === null ? 'quick' : 'accepted',
+    source: 'accepted',
     pintsPerDay,
     conventionalPintsPerDay: pintsPerDay,
-    desiccantCfm,
+    desiccantCfm: quick.desiccantCfm,
     airMovers: { min: airMoverCount, max: airMoverCount },
   };
+}
+
+/** True when the accepted estimate is in force but the chamber's rooms or class now give another. */
+export function isAcceptedEstimateOutdated(
+  records: Omit<SizingRecords, 'placements'>,
+  chamberId: string,
+): boolean {
+  const accepted = getRecommendation(records, chamberId);
+  if (accepted?.source !== 'accepted') return false;
+  const chambers = records.chambers.map((chamber) => ({
+    ...chamber,
+    recommended_pints_per_day: null,
+  }));
+  const current = getRecommendation({ ...records, chambers }, chamberId);
+  return (
+    current?.pintsPerDay !== accepted.pintsPerDay ||
+    current.airMovers.min !== accepted.airMovers.min
+  );
 }
 
 /** Pints per day, or CFM for a desiccant. */

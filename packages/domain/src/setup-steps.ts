@@ -1,4 +1,4 @@
-import { type DryStandard, findDryStandard, type MeasuredMaterial } from './dry-goals';
+import { type DryStandard, listMaterialsWithoutStandard, type MeasuredMaterial } from './dry-goals';
 import { ELECTRICAL_ADVICE } from './safety-advice';
 
 export interface SetupRecords {
@@ -19,8 +19,7 @@ export interface SetupStep {
 
 function hasDryStandards({ dry_standards: standards, moisture_points }: SetupRecords): boolean {
   return (
-    standards.length > 0 &&
-    moisture_points.every((point) => point.removed_at !== null || findDryStandard(standards, point))
+    standards.length > 0 && listMaterialsWithoutStandard(moisture_points, standards).length === 0
   );
 }
 

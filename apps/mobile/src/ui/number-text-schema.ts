@@ -14,13 +14,13 @@ export function createParsedTextSchema(
   });
 }
 
-export function createNumberTextSchema(range: NumberRange): z.ZodType<number, string> {
+export function createNumberTextSchema(range?: NumberRange): z.ZodType<number, string> {
   return createParsedTextSchema((text) => parseDecimal(text, range));
 }
 
 /** Yields null for a blank field. */
 export function createOptionalNumberTextSchema(
-  range: NumberRange,
+  range?: NumberRange,
 ): z.ZodType<number | null, string> {
   return z
     .string()

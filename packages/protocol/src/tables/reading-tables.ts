@@ -93,6 +93,8 @@ export const dryStandards = {
     material: nameSchema,
     moisture_scale: moistureScaleSchema,
     value: moistureValueSchema,
+    /** The goal that `value` suggested when it was saved. Null selects the current suggestion. */
+    dry_goal: defaultToNull(moistureValueSchema),
     /** Where in the unaffected area the value was measured. */
     location: shortTextSchema.default(''),
   },
@@ -113,6 +115,7 @@ export const moisturePoints = {
     label: nameSchema,
     material: nameSchema,
     moisture_scale: moistureScaleSchema,
+    /** Overrides the goal of the material's dry standard. */
     dry_goal: defaultToNull(moistureValueSchema),
     /** When the material was torn out. */
     removed_at: defaultToNull(timestampSchema),

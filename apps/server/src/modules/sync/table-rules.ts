@@ -64,6 +64,11 @@ function applyJobRule({ operation, member, rows, previous }: Write<'jobs'>): Par
   return { billing_rule: company.billing_rule };
 }
 
+function applyDryStandardRule({ row }: Write<'dry_standards'>): void {
+  requireMoistureValue('value', row.value, row.moisture_scale);
+  if (row.dry_goal !== null) requireMoistureValue('dry_goal', row.dry_goal, row.moisture_scale);
+}
+
 function applyMoisturePointRule({
   rows,
   previous,
@@ -128,7 +133,7 @@ export const TABLE_RULES: { [Name in TableName]?: TableRule<Name> } = {
   users: applyUserRule,
   equipment: applyEquipmentRule,
   jobs: applyJobRule,
-  dry_standards: ({ row }) => requireMoistureValue('value', row.value, row.moisture_scale),
+  dry_standards: applyDryStandardRule,
   moisture_points: applyMoisturePointRule,
   placements: applyPlacementRule,
   readings: ({ row }) => ({

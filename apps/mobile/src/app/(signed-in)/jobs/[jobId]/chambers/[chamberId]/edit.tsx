@@ -1,0 +1,1 @@
+export { EditChamberScreen as default } from '../../../../../../features/chambers/edit-chamber-screen';

@@ -1,0 +1,1 @@
+export { ChamberScreen as default } from '../../../../../../features/chambers/chamber-screen';

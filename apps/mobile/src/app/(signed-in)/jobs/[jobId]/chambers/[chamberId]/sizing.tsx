@@ -1,0 +1,1 @@
+export { SizingScreen as default } from '../../../../../../features/sizing/sizing-screen';

@@ -1,0 +1,1 @@
+export { NewChamberScreen as default } from '../../../../../features/chambers/new-chamber-screen';

@@ -1,0 +1,1 @@
+export { DryStandardsScreen as default } from '../../../../features/dry-standards/dry-standards-screen';

@@ -1,0 +1,104 @@
+import { getCategoryAdvice, getTearOutAdvice } from '@drying/domain/safety-advice';
+import { TABLES } from '@drying/protocol/tables';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { useSession } from '../../session/hooks';
+import { Button } from '../../ui/button';
+import { FormDateField, FormTextField } from '../../ui/form-fields';
+import { CheckRow, ListGroup } from '../../ui/list';
+import { Notice } from '../../ui/notice';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { useInlineAction } from '../../ui/use-action';
+import { useConfirmDiscard } from '../../ui/use-unsaved-changes-guard';
+import { SafetyNotice } from '../chambers/safety-notice';
+import type { PointProps } from './point-loader';
+import { removePoint, type Removal } from './point-repository';
+
+interface RemovalSheetProps extends PointProps {
+  category: number;
+  onClose: () => void;
+}
+
+/** Records that a point's material was torn out. */
+export function RemovalSheet({
+  records: { job },
+  point,
+  category,
+  onClose,
+}: RemovalSheetProps): ReactElement {
+  const session = useSession();
+  const confirmDiscard = useConfirmDiscard();
+  const schema = z.object({
+    removed_at: z
+      .string()
+      .refine(
+        (timestamp) => timestamp <= session.clock.getTimestamp(),
+        'Choose a time that has passed',
+      ),
+    removal_note: TABLES.moisture_points.fields.removal_note.unwrap(),
+    isAsbestosChecked: z.boolean(),
+  });
+  const { control, formState, handleSubmit, setValue, watch } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: {
+      removed_at: session.clock.getTimestamp(),
+      removal_note: '',
+      isAsbestosChecked: false,
+    },
+  });
+  const { isDirty } = formState;
+  const tearOutAdvice = getTearOutAdvice(job);
+  const save = useInlineAction(async (removal: Removal) => {
+    await removePoint(session, point, removal);
+    onClose();
+  });
+
+  async function close(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
+
+  return (
+    <Sheet
+      title={`Tear out point ${point.point_number}, ${point.label}`}
+      onClose={() => void close()}
+      footer={
+        <Button label="Save removal" isBusy={save.isRunning} onPress={handleSubmit(save.run)} />
+      }
+    >
+      <Text color="muted">
+        The point leaves the dry count and the visits, and stays in the report.
+      </Text>
+      <SafetyNotice advice={getCategoryAdvice(category)} />
+      {tearOutAdvice && (
+        <>
+          <SafetyNotice advice={tearOutAdvice} />
+          <ListGroup>
+            <CheckRow
+              title="Asbestos and lead were checked"
+              value={watch('isAsbestosChecked')}
+              onChange={(value) => setValue('isAsbestosChecked', value)}
+            />
+          </ListGroup>
+        </>
+      )}
+      <FormTextField
+        control={control}
+        name="removal_note"
+        label="What was removed (optional)"
+        placeholder="Cut out 2 ft"
+      />
+      <FormDateField
+        control={control}
+        name="removed_at"
+        label="Removed"
+        mode="datetime"
+        timeZone={job.time_zone}
+        maximumDate={session.clock.now()}
+      />
+      {save.errorMessage && <Notice tone="danger" message={save.errorMessage} />}
+    </Sheet>
+  );
+}
