@@ -16,7 +16,7 @@ import {
   SERVER_OPERATION_ID,
   setFieldVersions,
 } from './field-versions';
-import { ROW_COLUMNS, type Database, type FieldVersions, type StoredRow } from './schema';
+import { ROW_COLUMNS, type Database, type StoredRow } from './schema';
 
 /** A row before and after the transaction's writes. `previous` is null for an insert. */
 export interface RowChange<Name extends TableName> {
@@ -27,18 +27,20 @@ export interface RowChange<Name extends TableName> {
 export type RowValues<Name extends TableName> = { id: string } & Partial<Row<Name>>;
 
 /** Returns `row` with the server's `values`. Only a client-written field advances `updated_at`. */
-export function applyServerValues<
-  Stored extends { updated_at: string; field_versions: FieldVersions },
->(table: TableName, row: Stored, values: object, now: string): Stored {
+export function applyServerValues<Name extends TableName>(
+  table: Name,
+  row: StoredRow<Name>,
+  values: object,
+  now: string,
+): StoredRow<Name> {
   const clientFields = Object.keys(values).filter((field) => field in TABLES[table].fields);
   if (clientFields.length === 0) return { ...row, ...values };
   const version = createVersion(now, SERVER_OPERATION_ID);
-  return {
-    ...row,
-    ...values,
+  const metadata = {
     updated_at: getLaterTimestamp(row.updated_at, now),
     field_versions: setFieldVersions(row.field_versions, clientFields, version),
   };
+  return Object.assign({}, row, values, metadata);
 }
 
 export class CompanyTransaction extends CompanyRepository {

@@ -36,6 +36,17 @@ function acceptEmptyJsonBody(app: App): void {
   );
 }
 
+/** `close` ends only idle connections. A busy one would stay open for its keep-alive timeout. */
+function endConnectionsOnClose(app: App): void {
+  let isClosing = false;
+  app.addHook('preClose', async () => {
+    isClosing = true;
+  });
+  app.addHook('onResponse', async (request) => {
+    if (isClosing) request.socket.destroySoon();
+  });
+}
+
 export function createApp(dependencies: ServerDependencies): App {
   const app = Fastify({
     logger: createLoggerOptions(dependencies),
@@ -63,6 +74,7 @@ export function createApp(dependencies: ServerDependencies): App {
     void reply.header('cache-control', 'no-store');
   });
   acceptEmptyJsonBody(app);
+  endConnectionsOnClose(app);
   return app;
 }
 

@@ -3,7 +3,7 @@ import { idSchema } from '@drying/protocol/fields';
 import { JOB_TABLE_NAMES, TABLE_NAMES, type TableName } from '@drying/protocol/tables';
 import type { CompanyTransaction } from '../../database/company-transaction';
 import type { Operation } from './operation';
-import { REFERENCES_BY_TABLE } from './references';
+import { listReferencesTo, REFERENCES_BY_TABLE } from './references';
 import { WorkingSet, type AnyRow } from './working-set';
 
 type IdsByTable = Record<TableName, Set<string>>;
@@ -41,7 +41,7 @@ function listJobTablesToLoad(
   { table, op, payload }: Operation,
   storedRow: AnyRow | undefined,
 ): TableName[] {
-  if (op === 'delete') return JOB_TABLE_NAMES;
+  if (op === 'delete') return listReferencesTo(table).length > 0 ? JOB_TABLE_NAMES : [];
   if (table !== 'moisture_points') return [];
   const mayChangeScale = storedRow !== undefined && 'moisture_scale' in payload;
   return mayChangeScale ? ['moisture_points', 'moisture_readings'] : ['moisture_points'];
