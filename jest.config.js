@@ -44,7 +44,7 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
-  testTimeout: 60_000,
+  testTimeout: 180_000,
   // The main process is idle, so Jest's default of one worker fewer than the cores wastes one.
   maxWorkers: '100%',
 };

@@ -9,7 +9,7 @@ type ValuesOf<Table extends 'rooms' | 'dry_standards'> = Omit<
 export interface JobDescription {
   job: InsertValues<'jobs'>;
   chambers: { name: string; notes?: string; rooms: ValuesOf<'rooms'>[] }[];
-  dry_standards: (ValuesOf<'dry_standards'> & { dry_goal: number })[];
+  dry_standards: ValuesOf<'dry_standards'>[];
   moisture_points: PointDescription[];
   placements: PlacementDescription[];
   visits: VisitDescription[];

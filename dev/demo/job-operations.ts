@@ -58,8 +58,7 @@ function createLayoutOperations(description: JobDescription, ids: JobIds): SyncO
     createOperation('jobs', getEntryTime(), { ...job, id: job_id, completed_at: null }),
   ];
   for (const standard of dry_standards) {
-    const { dry_goal, ...values } = standard;
-    operations.push(createOperation('dry_standards', getEntryTime(), { ...values, job_id }));
+    operations.push(createOperation('dry_standards', getEntryTime(), { ...standard, job_id }));
   }
   for (const { rooms, ...chamber } of chambers) {
     const chamber_id = ids.getChamberId(chamber.name);
@@ -82,7 +81,6 @@ function createLayoutOperations(description: JobDescription, ids: JobIds): SyncO
             chamber_id,
             room_id,
             moisture_scale: standard?.moisture_scale,
-            dry_goal: standard?.dry_goal,
           }),
         );
       }

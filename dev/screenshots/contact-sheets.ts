@@ -35,6 +35,7 @@ export async function writeOverviews(featureDirectory: string, images: Buffer[])
 
 /** Lists every capture's sheet in the directory, including those of earlier runs. */
 export async function writeIndex(outputDirectory: string): Promise<void> {
+  await mkdir(outputDirectory, { recursive: true });
   const figures = (await readdir(outputDirectory, { recursive: true }))
     .map((file) => file.replaceAll(path.sep, '/'))
     .filter((file) => /^[\w-]+\/[^_/][\w-]*\.png$/.test(file))

@@ -45,8 +45,6 @@ function createSteps(page: Page): Pick<ScenarioContext, 'press' | 'fill' | 'wait
 }
 
 async function startApp(page: Page, previewUrl: string, server: TemporaryServer): Promise<void> {
-  // tsx wraps named functions in this helper, also in the callbacks that run in the page.
-  await page.addInitScript('window.__name = (value) => value');
   const query = new URLSearchParams({
     server: server.url,
     now: server.clock.now().toISOString(),
@@ -81,6 +79,9 @@ export async function runScenario(scenario: Scenario, options: ScenarioOptions):
   page.on('pageerror', (error) => pageErrors.push(error));
 
   try {
+    // tsx wraps named functions in this helper, also in the callbacks that run in the page.
+    await page.addInitScript('window.__name = (value) => value');
+    await page.goto('about:blank');
     const applyVariant = await createVariantSwitcher(page);
     await applyVariant(VARIANTS.light);
     const [{ user, demo }] = await Promise.all([

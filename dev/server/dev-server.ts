@@ -4,6 +4,7 @@ import type { Mailer } from '@drying/server/adapters/mailer';
 import { createDiskMediaStorage } from '@drying/server/adapters/media-storage';
 import type { App } from '@drying/server/http/app';
 import { createServer, type Server } from '@drying/server/server';
+import { publishDemoFirmware } from '../equipment/demo-firmware';
 
 const SESSION_SECRET = 'development-only-session-secret-0123456789';
 
@@ -41,6 +42,7 @@ export async function startDevServer(options: DevServerOptions): Promise<Server>
     mediaStorage: createDiskMediaStorage(mediaDirectory),
     logLevel: 'warn',
   });
+  await publishDemoFirmware(server.context.database);
   allowCrossOriginRequests(server.app);
   await server.app.listen({ host, port });
   return server;

@@ -6,7 +6,11 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { Services } from '@drying/mobile/src/platform/services';
 import { Root } from '@drying/mobile/src/root';
-import { getAuthManager, runWithSession } from '@drying/mobile/src/session/auth-manager';
+import {
+  closeAuthManager,
+  getAuthManager,
+  runWithSession,
+} from '@drying/mobile/src/session/auth-manager';
 import {
   act,
   cleanupAsync,
@@ -24,7 +28,8 @@ const storageDirectory = mkdtempSync(path.join(tmpdir(), 'drying-phones-'));
 /** expo-router keeps its state in a module, so one app runs at a time. */
 let killRunningApp: (() => Promise<void>) | null = null;
 
-configure({ asyncUtilTimeout: 15_000 });
+// With an empty transform cache, as in CI, a route's first render waits for Babel.
+configure({ asyncUtilTimeout: process.env.CI ? 60_000 : 15_000 });
 
 beforeEach(() => {
   // SQLite and the server answer outside act(), as on a phone. Tests wait with findBy and waitFor.
@@ -45,17 +50,16 @@ export function createPhone(serviceOverrides: Partial<Services> = {}) {
     /** Starts the app, killing any that runs. With `user`, it signs in and syncs first. */
     async launch({ user, path: routePath }: { user?: TestUser; path?: string } = {}) {
       await killRunningApp?.();
-      // The app keys its in-memory state by the services object, so a copy is a new process.
+      // A copy, because the app keys its in-memory state by the services object.
       const services = { ...phone.services };
-      const authManager = getAuthManager(services);
       phone.services = services;
       killRunningApp = async () => {
         killRunningApp = null;
         await cleanupAsync();
-        await authManager.close();
+        await closeAuthManager(services);
       };
       if (user) {
-        await authManager.signIn({ email: user.email, password: user.password });
+        await getAuthManager(services).signIn({ email: user.email, password: user.password });
         await phone.sync();
       }
       await renderAsync(<Root services={services} />);

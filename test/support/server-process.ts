@@ -47,6 +47,7 @@ export const server = {
   listEmails: () => sendCommand<ReceivedEmail[]>({ name: 'list_emails' }),
   /** Runs a scheduled task now, by its name in the server's task list. */
   runTask: (taskName: string) => sendCommand({ name: 'run_task', taskName }),
+  publishDemoFirmware: () => sendCommand({ name: 'publish_demo_firmware' }),
   stop: () => sendCommand({ name: 'stop' }),
   start: () => sendCommand({ name: 'start' }),
 };

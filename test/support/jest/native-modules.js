@@ -1,4 +1,4 @@
-/** Mocks for the native libraries that screens import directly. Each is the library's own. */
+/** Stand-ins for the native libraries that screens import directly, and for Metro. */
 require('react-native-gesture-handler/jestSetup');
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -29,3 +29,9 @@ jest.mock('../../../apps/mobile/src/route-context', () => {
   const loadRoute = (key) => require(path.join(directory, key));
   return { routeContext: Object.assign(loadRoute, { keys: () => keys }) };
 });
+
+// A build embeds the URL scheme from app.config.ts. Jest has no build.
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `dryinglog://${path}`,
+}));

@@ -1,5 +1,6 @@
 /** The child process of server-process.ts. Jest's sandbox cannot load the server's ES modules. */
 import { TASK_HANDLERS } from '@drying/server/tasks/task-list';
+import { publishDemoFirmware } from '../../../dev/equipment/demo-firmware';
 import { startTestServer } from '../test-server';
 
 export type ServerCommand =
@@ -7,6 +8,7 @@ export type ServerCommand =
   | { name: 'set_time'; timestamp: string }
   | { name: 'list_emails' }
   | { name: 'run_task'; taskName: string }
+  | { name: 'publish_demo_firmware' }
   | { name: 'stop' }
   | { name: 'start' };
 
@@ -29,6 +31,8 @@ async function runCommand(command: ServerCommand): Promise<unknown> {
       return server.mailSink.messages;
     case 'run_task':
       return TASK_HANDLERS[command.taskName](server.context, {});
+    case 'publish_demo_firmware':
+      return publishDemoFirmware(server.context.database);
     case 'stop':
       return server.stop();
     case 'start':
