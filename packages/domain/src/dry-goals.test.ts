@@ -1,6 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { createRow } from '../../../test/support/rows';
-import { findDryStandard, getEffectiveDryGoal, suggestDryGoal } from './dry-goals';
+import {
+  findDryStandard,
+  getEffectiveDryGoal,
+  getGoalForMeasurement,
+  listMaterialsWithoutStandard,
+  suggestDryGoal,
+} from './dry-goals';
 import { getDefaultScale, isFinishedWoodFloor, isPorousMaterial } from './materials';
 
 const company = createRow('companies');
@@ -73,5 +79,37 @@ describe("a point's goal", () => {
 
   it('uses the newest of two standards', () => {
     expect(findDryStandard([drywall, { ...drywall, value: 10 }], drywall).value).toBe(10);
+  });
+});
+
+describe("a standard's stored goal", () => {
+  const standards = [{ ...drywall, dry_goal: 13 }];
+  const stricterCompany = { ...company, percent_tolerance: 2 };
+
+  it('outlasts a change of the tolerances', () => {
+    expect(getEffectiveDryGoal(createRow('moisture_points'), standards, stricterCompany)).toBe(13);
+  });
+
+  it('stays when the standard is saved with the same value', () => {
+    expect(getGoalForMeasurement(drywall, standards, stricterCompany)).toBe(13);
+  });
+
+  it('follows the current tolerances when the value changes', () => {
+    expect(getGoalForMeasurement({ ...drywall, value: 10 }, standards, stricterCompany)).toBe(12);
+  });
+});
+
+describe('listMaterialsWithoutStandard', () => {
+  it('lists each uncovered material of the remaining points once', () => {
+    const points = [
+      { material: 'Drywall' },
+      { material: 'Plywood' },
+      { material: 'plywood' },
+      { material: 'Carpet', removed_at: '2026-10-06T15:00:00.000Z' },
+    ].map((values) => createRow('moisture_points', values));
+
+    expect(listMaterialsWithoutStandard(points, [drywall])).toEqual([
+      { material: 'Plywood', moisture_scale: 'percent' },
+    ]);
   });
 });
