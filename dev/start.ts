@@ -3,6 +3,7 @@ import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { systemClock } from '@drying/server/adapters/clock';
 import type { Server } from '@drying/server/server';
+import { uploadDemoLogo } from './demo/demo-logo';
 import { DEMO_ADMIN, DEMO_TECHNICIAN, seedDemoCompany } from './demo/seed';
 import { startMetro } from './preview/metro';
 import { consoleMailer } from './server/console-mailer';
@@ -37,7 +38,10 @@ async function startDevelopment(): Promise<void> {
     clock: systemClock,
     mailer: consoleMailer,
   });
-  if (await isDatabaseEmpty(server)) await seedDemoCompany({ url: serverUrl }, { now: new Date() });
+  if (await isDatabaseEmpty(server)) {
+    const { admin } = await seedDemoCompany({ url: serverUrl }, { now: new Date() });
+    await uploadDemoLogo(serverUrl, admin.token);
+  }
 
   // Exiting also ends Metro.
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {

@@ -72,5 +72,6 @@ export const DEMO_INVENTORY: Unit[] = [
     smart: true,
     model: 'Cellular gateway',
     ...AT_HARBOR_DENTAL,
+    last_seen: '2026-10-07T10:19:00-05:00',
   },
 ];

@@ -37,3 +37,9 @@ it('dates no visit in the future', async () => {
     '2027-03-15T05:27:34.838Z',
   ]);
 });
+
+it('leaves alert emails enabled', async () => {
+  const { users } = await demo.admin.pull();
+
+  expect(users.map((user) => user.email_alerts_enabled)).toEqual([true, true]);
+});

@@ -2,7 +2,12 @@
 import { createEquipmentId } from '@drying/domain/identifiers';
 import type { SyncOperation } from '@drying/protocol/sync';
 import type { InsertValues } from '@drying/protocol/tables';
-import { joinCompany, registerCompany, type TestUser } from '../../test/support/api-client';
+import {
+  createUpsert,
+  joinCompany,
+  registerCompany,
+  type TestUser,
+} from '../../test/support/api-client';
 import { DEMO_INVENTORY } from './demo-inventory';
 import { DEMO_JOBS, type DemoJobName } from './demo-jobs';
 import { DEMO_NOW, shiftOperationToPresent } from './demo-time';
@@ -67,6 +72,12 @@ async function acknowledgeLifecycleAlerts(
   await admin.save(...operations);
 }
 
+async function setEmailAlerts(users: TestUser[], isEnabled: boolean): Promise<void> {
+  for (const user of users) {
+    await user.save(createUpsert('users', { id: user.user.id, email_alerts_enabled: isEnabled }));
+  }
+}
+
 /** `emailPrefix` lets one database hold several demo companies. */
 export async function seedDemoCompany(
   server: { url: string },
@@ -92,6 +103,8 @@ export async function seedDemoCompany(
       address: '9400 J Street, Omaha, NE 68127',
     }),
   );
+  // Otherwise each member gets an email for every alert in the jobs' history.
+  await setEmailAlerts([admin, technician], false);
   await saveShifted(admin, createEquipmentOperations(admin.company.id, DEMO_INVENTORY));
 
   const jobs = {} as DemoCompany['jobs'];
@@ -113,5 +126,6 @@ export async function seedDemoCompany(
     }),
   ]);
   await acknowledgeLifecycleAlerts(admin, Object.values(jobs), now);
+  await setEmailAlerts([admin, technician], true);
   return { admin, technician, jobs };
 }

@@ -32,6 +32,28 @@ textarea {
   outline: none;
 }
 
+/* react-native-web's Switch (a track, a thumb and an input), drawn at a phone's size. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  > div:nth-child(1) {
+    height: 100%;
+    border-radius: 16px !important;
+  }
+
+  > div:nth-child(2) {
+    width: 27px !important;
+    height: 27px !important;
+    margin: 2px !important;
+    background: #fff !important;
+  }
+
+  &:has(:checked) > div:nth-child(2) {
+    margin-left: -29px !important;
+  }
+}
+
 /* The status bar and the home indicator. Both are invisible without safe-area insets. */
 body::before,
 body::after {
@@ -72,6 +94,8 @@ body:has(.phone-frame) {
   margin: auto;
   border: 8px solid light-dark(#0f1b2d, #27354c);
   border-radius: 28px;
+  padding-top: 12px;
+  background: light-dark(#f3f5f9, #0a111e);
 }
 
 dialog,
