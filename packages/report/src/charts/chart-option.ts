@@ -29,10 +29,10 @@ function toCoordinates({ timeMs, value }: Sample): [number, number] {
   return [timeMs, value];
 }
 
-function createLineSeries({ style, samples }: ChartSeries, theme: ChartTheme): LineSeriesOption {
+function createLineSeries({ style, samples }: ChartSeries, theme: ChartTheme): LineSeriesOption[] {
   const color = style.colors[theme.scheme];
   const isDense = samples.length > MAX_MARKED_SAMPLE_COUNT;
-  return {
+  const series: LineSeriesOption = {
     type: 'line',
     silent: true,
     clip: false,
@@ -50,11 +50,15 @@ function createLineSeries({ style, samples }: ChartSeries, theme: ChartTheme): L
       type: style.dash.length > 0 ? style.dash : 'solid',
       join: 'round',
     },
-    data: samples.map((sample) => ({
-      value: toCoordinates(sample),
-      ...(isDense && !sample.isOnSite && { symbol: 'none' }),
-    })),
+    data: samples.map(toCoordinates),
   };
+  const markedSamples = isDense ? samples.filter(({ isOnSite }) => isOnSite) : samples;
+  if (markedSamples.length === samples.length) return [series];
+  // Turning markers off sample by sample would make echarts build a model for each sample.
+  return [
+    { ...series, lineStyle: { opacity: 0 }, data: markedSamples.map(toCoordinates) },
+    { ...series, showSymbol: false },
+  ];
 }
 
 function createGoalSeries({ goal, valueAxis }: LineChart, theme: ChartTheme): LineSeriesOption[] {
@@ -134,7 +138,7 @@ export function createChartOption(chart: LineChart, theme: ChartTheme): EChartsC
       ...createGoalSeries(chart, theme),
       ...createProjectionSeries(chart, theme),
       // A later series covers an earlier one, and the first matters most.
-      ...chart.series.map((series) => createLineSeries(series, theme)).reverse(),
+      ...chart.series.flatMap((series) => createLineSeries(series, theme)).reverse(),
     ],
   };
 }

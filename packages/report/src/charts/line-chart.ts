@@ -26,50 +26,38 @@ export interface LineChart {
   projection: Sample[] | null;
 }
 
-interface TimedReading {
-  measured_at: string;
-  on_site: boolean;
-}
-
-function createSamples<Reading extends TimedReading>(
-  readings: readonly Reading[],
-  getValue: (reading: Reading) => number,
-): Sample[] {
-  return downsample(
-    readings.map((reading) => ({
-      timeMs: Date.parse(reading.measured_at),
-      value: getValue(reading),
-      isOnSite: reading.on_site,
-    })),
-  );
-}
-
-/** Null when no series has a reading. */
-export function createAirChart(
+/** One chart per measure. Null when no series has a reading. */
+export function createAirCharts(
   airSeries: readonly AirSeries[],
-  measure: AirMeasure,
   timeZone: string,
-): LineChart | null {
-  const measuredSeries = airSeries.filter(({ readings }) => readings.length > 0);
+): Record<AirMeasure, LineChart> | null {
+  const measuredSeries = airSeries
+    .filter(({ readings }) => readings.length > 0)
+    .map((series) => ({
+      ...series,
+      timesMs: series.readings.map(({ measured_at }) => Date.parse(measured_at)),
+    }));
   const first = getEarliest(measuredSeries.map(({ readings }) => readings[0]?.measured_at ?? null));
   const last = getLatest(
     measuredSeries.map(({ readings }) => readings.at(-1)?.measured_at ?? null),
   );
   if (first === null || last === null) return null;
+  const timeAxis = createTimeAxis(first, last, timeZone);
 
-  const series = measuredSeries.map(({ key, label, style, readings }) => ({
-    key,
-    label,
-    style,
-    samples: createSamples(readings, (reading) => reading[measure]),
-  }));
-  return {
-    series,
-    timeAxis: createTimeAxis(first, last, timeZone),
-    valueAxis: createValueAxis(series.flatMap(({ samples }) => samples.map(({ value }) => value))),
-    goal: null,
-    projection: null,
-  };
+  function createChart(measure: AirMeasure): LineChart {
+    const series = measuredSeries.map(({ key, label, style, readings, timesMs }) => {
+      const samples = readings.map((reading, index) => ({
+        timeMs: timesMs[index] ?? 0,
+        value: reading[measure],
+        isOnSite: reading.on_site,
+      }));
+      return { key, label, style, samples: downsample(samples) };
+    });
+    const values = series.flatMap(({ samples }) => samples.map(({ value }) => value));
+    return { series, timeAxis, valueAxis: createValueAxis(values), goal: null, projection: null };
+  }
+
+  return { gpp: createChart('gpp'), temp_f: createChart('temp_f'), rh: createChart('rh') };
 }
 
 /** Null when the point has no reading. A report never passes `estimatedDryAt`. */
@@ -82,7 +70,13 @@ export function createMoistureChart(
   const last = readings.at(-1);
   if (!first || !last) return null;
 
-  const samples = createSamples(readings, ({ value }) => value);
+  const samples = downsample(
+    readings.map(({ measured_at, value, on_site }) => ({
+      timeMs: Date.parse(measured_at),
+      value,
+      isOnSite: on_site,
+    })),
+  );
   const projection =
     estimatedDryAt === null || goal === null
       ? null

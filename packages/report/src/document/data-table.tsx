@@ -19,15 +19,15 @@ interface DataTableProps {
   columns: Column[];
   rows: TableRow[];
   notes?: ComponentChildren[];
+  /** On a phone, gives each row's first cell a line of its own, so that the other cells fit. */
+  isStacked?: boolean;
 }
 
 function renderRow(row: TableRow, columns: Column[]): VNode {
   if (!Array.isArray(row)) {
     return (
       <tr class="group">
-        <th colSpan={columns.length}>
-          <span>{row.heading}</span>
-        </th>
+        <th colSpan={columns.length}>{row.heading}</th>
       </tr>
     );
   }
@@ -46,13 +46,18 @@ function renderRow(row: TableRow, columns: Column[]): VNode {
   );
 }
 
-export function DataTable({ title, columns, rows, notes = [] }: DataTableProps): VNode {
+export function DataTable(props: DataTableProps): VNode {
+  const { title, columns, rows, notes = [], isStacked = false } = props;
   const visibleNotes = notes.filter(Boolean);
   return (
     <div class={rows.length <= MAX_UNBREAKABLE_ROW_COUNT ? 'block unbreakable' : 'block'}>
       {/* A table that is wider than a phone scrolls, which a keyboard needs focus for. */}
       <div class="scroller" tabIndex={0}>
-        <table aria-label={title}>
+        <table
+          aria-label={title}
+          class={isStacked ? 'stacked' : undefined}
+          style={{ '--cell-count': String(columns.length - 1) }}
+        >
           <thead>
             {title !== undefined && (
               <tr>

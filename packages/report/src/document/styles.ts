@@ -52,7 +52,7 @@ export const REPORT_STYLES = `
 dt { font-size: 0.9rem; color: var(--muted); }
 .facts dd { font-weight: 600; }
 .facts dd.muted { font-weight: 400; }
-.stats { display: grid; grid-template-columns: 1fr 1fr; gap: 1rem; margin-top: 1.3rem; padding: 1.1rem 1.3rem; border-radius: 1.15rem; background: var(--background); break-inside: avoid; }
+.stats { display: grid; grid-template-columns: 1.35fr 1fr; gap: 1rem; margin-top: 1.3rem; padding: 1.1rem 1.3rem; border-radius: 1.15rem; background: var(--background); break-inside: avoid; }
 .stats dd { color: var(--muted); }
 .stats strong { margin-right: 0.2rem; font-size: 2.1rem; line-height: 1.15; letter-spacing: -0.03em; color: var(--text); }
 .notice { margin-top: 1rem; padding: 0.8rem 1.1rem; border: 1px solid; border-radius: 0.8rem; color: var(--warning); background: var(--warningTint); }
@@ -66,23 +66,25 @@ section > p { margin-top: 0.7rem; }
 section > header + p { break-after: avoid; }
 .grid { display: grid; grid-template-columns: minmax(0, 1fr); column-gap: 2.2rem; align-items: start; }
 .block { padding-top: 1.2rem; }
+section > header + .block { padding-top: 0.6rem; }
 .unbreakable { break-inside: avoid; }
-.notes { margin-top: 0.4rem; font-size: 0.85rem; color: var(--muted); break-before: avoid; }
-.notes li { break-inside: avoid; }
+.notes { margin-top: 0.4rem; font-size: 0.85rem; color: var(--muted); break-before: avoid; break-inside: avoid; }
 .notes sup { margin-right: 0.3em; }
 sup { font-size: 0.75em; font-weight: 400; line-height: 0; }
 
 .scroller { overflow-x: auto; }
 table { width: 100%; border-collapse: separate; border-spacing: 0; }
 thead, tr { break-inside: avoid; }
+tbody tr:nth-child(-n + 2) { break-after: avoid; }
+tbody tr:nth-last-child(-n + 2) { break-before: avoid; }
 th, td { padding: 0.45rem 0.55rem; border-bottom: 1px solid var(--border); text-align: left; vertical-align: baseline; overflow-wrap: normal; }
 tr > :first-child { padding-left: 0; }
 thead td { padding: 0 0 0.1rem; border: 0; overflow-wrap: anywhere; }
 thead th { border-bottom-color: var(--text); font-size: 0.85rem; color: var(--muted); vertical-align: bottom; }
-thead small { display: block; font-size: 0.9em; font-weight: 400; }
+thead small { display: block; font-size: 0.9em; font-weight: 400; white-space: nowrap; }
 tbody th { font-weight: 400; }
 .text { min-width: 7.5rem; overflow-wrap: anywhere; }
-.time { white-space: nowrap; }
+.time, .nowrap { white-space: nowrap; }
 .number { text-align: right; white-space: nowrap; }
 .number + .text { padding-left: 1.8rem; }
 td.number { font-variant-numeric: tabular-nums; }
@@ -92,15 +94,26 @@ td.number sup { display: inline-block; width: 0; text-indent: 0.1em; }
 .dry { font-weight: 600; color: var(--success); }
 .check { width: 0.8em; height: 0.8em; margin-right: 0.25em; fill: none; stroke: currentColor; stroke-width: 1.8; }
 
-.chart > svg { display: block; width: 100%; height: auto; }
+.chart > svg { display: block; margin: 0.2rem 0; width: 100%; height: auto; }
 .legend { display: flex; flex-wrap: wrap; gap: 0.1rem 0.6rem; font-size: 0.8rem; color: var(--muted); }
 .legend svg { width: 2.2em; height: 1em; margin-right: 0.25em; vertical-align: -0.12em; }
 .colophon { margin-top: 2.2rem; padding-top: 0.7rem; border-top: 1px solid var(--border); font-size: 0.85rem; color: var(--muted); break-inside: avoid; }
 
 @media screen and (max-width: 699px) {
-  th, td { padding-right: 0.4rem; padding-left: 0.4rem; }
-  .scroller h3, .scroller th:first-child:not([colspan]), .group span { position: sticky; left: 0; background: var(--surface); }
-  .scroller h3, .group span { display: inline-block; max-width: calc(100vw - 32px); }
+  table { font-size: 0.93rem; }
+  th, td { padding-right: 0.3rem; padding-left: 0.3rem; }
+  thead th.number { white-space: normal; }
+  .stacked { position: relative; display: grid; grid-template-columns: repeat(var(--cell-count), auto); min-width: min-content; }
+  .stacked thead, .stacked tbody, .stacked tr { display: contents; }
+  .stacked .text { min-width: 5.4rem; }
+  .stacked .time, .nowrap { white-space: normal; }
+  .stacked tr > :first-child { position: sticky; left: 0; grid-column: 1 / -1; max-width: calc(100vw - 32px); padding-bottom: 0; border: 0; }
+  .stacked tr > :nth-child(2) { padding-left: 0; }
+  .stacked thead th { display: grid; align-content: end; }
+  .stacked thead th:first-child { position: absolute; width: 1px; height: 1px; overflow: hidden; clip-path: inset(50%); }
+  .stacked tbody td { padding-top: 0.1rem; }
+  .stacked tbody th { font-weight: 600; }
+  .stacked .group th { font-size: 0.85rem; color: var(--muted); }
 }
 @media print, (min-width: 700px) {
   .title { text-align: right; }

@@ -2,7 +2,7 @@
 import { formatCount } from '@drying/domain/formatting';
 import { getChamberSeverity } from '@drying/domain/job-status';
 import type { VNode } from 'preact';
-import { createAirChart, createMoistureChart, type AirMeasure } from '../charts/line-chart';
+import { createAirCharts, createMoistureChart } from '../charts/line-chart';
 import { ChartFigure } from '../document/chart-figure';
 import { Grid, Section, type SectionProps } from '../document/layout';
 import type { ChamberLog, DryingLog } from '../drying-log';
@@ -10,24 +10,9 @@ import { findSlowestPoint } from '../log/moisture-grid';
 import { AirTable } from './air-table';
 import { describePoint, MoistureTables } from './moisture-tables';
 
-const CHART_TITLES: Record<AirMeasure, string> = {
-  gpp: 'Grains per pound',
-  temp_f: 'Temperature, °F',
-  rh: 'Relative humidity, %',
-};
-
 interface ChamberProps {
   log: DryingLog;
   chamberLog: ChamberLog;
-}
-
-function AirChart({
-  log,
-  chamberLog,
-  measure,
-}: ChamberProps & { measure: AirMeasure }): VNode | null {
-  const chart = createAirChart(chamberLog.airSeries, measure, log.records.job.time_zone);
-  return chart && <ChartFigure title={CHART_TITLES[measure]} chart={chart} />;
 }
 
 function SlowestPointChart({ log, chamberLog }: ChamberProps): VNode | null {
@@ -47,6 +32,7 @@ function ChamberSection(props: ChamberProps): VNode {
   const { log, chamberLog } = props;
   const { chamber, rooms, points, airSeries } = chamberLog;
   const { loss_class, category } = getChamberSeverity(log.records.job, chamber);
+  const airCharts = createAirCharts(airSeries, log.records.job.time_zone);
   return (
     <Section
       title={chamber.name}
@@ -55,10 +41,10 @@ function ChamberSection(props: ChamberProps): VNode {
       {chamber.notes !== '' && <p class="prose">{chamber.notes}</p>}
       {airSeries.length + points.length === 0 && <p class="muted">No readings have been taken.</p>}
       <Grid>
-        <AirChart {...props} measure="gpp" />
+        {airCharts && <ChartFigure title="Grains per pound" chart={airCharts.gpp} />}
         <SlowestPointChart {...props} />
-        <AirChart {...props} measure="temp_f" />
-        <AirChart {...props} measure="rh" />
+        {airCharts && <ChartFigure title="Temperature, °F" chart={airCharts.temp_f} />}
+        {airCharts && <ChartFigure title="Relative humidity, %" chart={airCharts.rh} />}
       </Grid>
       <MoistureTables {...props} />
       <Grid>

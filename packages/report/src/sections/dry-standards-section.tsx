@@ -1,5 +1,5 @@
 /** @jsxImportSource preact */
-import { suggestDryGoal } from '@drying/domain/dry-goals';
+import { getStandardGoal, listCurrentStandards } from '@drying/domain/dry-goals';
 import { formatNumber } from '@drying/domain/formatting';
 import { MOISTURE_SCALE_LABELS } from '@drying/domain/labels';
 import type { VNode } from 'preact';
@@ -8,27 +8,31 @@ import { Section, type SectionProps } from '../document/layout';
 
 const COLUMNS: Column[] = [
   { label: 'Material', kind: 'text' },
+  { label: 'Measured', kind: 'text' },
+  { label: 'Scale', kind: 'text' },
   { label: 'Standard', kind: 'number' },
   { label: 'Goal', kind: 'number' },
-  { label: 'Scale', kind: 'number' },
 ];
 
 export function DryStandardsSection({ log }: SectionProps): VNode | null {
-  const { dry_standards: standards, company } = log.records;
+  const { dry_standards, company } = log.records;
+  const standards = listCurrentStandards(dry_standards);
   if (standards.length === 0) return null;
   const rows = standards.map((standard) => {
     const author = log.getUserName(standard.user_id);
     const origin = [standard.location, author && `by ${author}`].filter(Boolean).join(', ');
     return [
-      [standard.material, origin && <span class="muted"> · {origin}</span>],
-      formatNumber(standard.value),
-      formatNumber(suggestDryGoal(standard, company)),
+      standard.material,
+      origin || '–',
       MOISTURE_SCALE_LABELS[standard.moisture_scale],
+      formatNumber(standard.value),
+      formatNumber(getStandardGoal(standard, company)),
     ];
   });
   return (
     <Section title="Dry standards">
       <DataTable
+        isStacked
         columns={COLUMNS}
         rows={rows}
         notes={[

@@ -120,6 +120,7 @@ function MoistureTable({ log, chamberLog, columns, isContinuation }: MoistureTab
 
   return (
     <DataTable
+      isStacked
       title={`${chamber.name}, moisture points${isContinuation ? ', continued' : ''}`}
       columns={[...POINT_COLUMNS, ...visitColumns]}
       rows={tableRows}

@@ -101,6 +101,7 @@ export function RecommendationsSection({ log }: SectionProps): VNode | null {
   return (
     <Section title="Recommended and placed equipment">
       <DataTable
+        isStacked
         columns={COLUMNS}
         rows={rows}
         notes={[

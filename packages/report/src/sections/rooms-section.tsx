@@ -59,7 +59,7 @@ export function RoomsSection({ log }: SectionProps): VNode | null {
   if (rows.length === 0) return null;
   return (
     <Section title="Chambers and rooms">
-      <DataTable columns={COLUMNS} rows={rows} />
+      <DataTable isStacked columns={COLUMNS} rows={rows} />
     </Section>
   );
 }

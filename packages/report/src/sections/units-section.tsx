@@ -34,6 +34,16 @@ export function UnitsSection({ log }: SectionProps): VNode | null {
   const roomsById = indexById(log.records.rooms);
   const footnotes = new Footnotes();
 
+  /** On a phone it wraps after the date, and nowhere else. */
+  function renderTime(timestamp: string): VNode {
+    const [date, time] = log.formatTime(timestamp).split(', ');
+    return (
+      <>
+        <span class="nowrap">{date},</span> <span class="nowrap">{time}</span>
+      </>
+    );
+  }
+
   function listUnitRows(unit: Unit): TableRow[] {
     const name = log.getUnitName(unit.unitKey);
     const totals = [formatFixed(unit.hours, 2), unit.isBillable ? unit.days : '–'];
@@ -46,8 +56,8 @@ export function UnitsSection({ log }: SectionProps): VNode | null {
           footnotes.addNotes(...listPlacementNotes(log, placement)),
         ],
         location.filter(Boolean).join(', '),
-        log.formatTime(placed_at),
-        effective_removed_at === null ? 'On site' : log.formatTime(effective_removed_at),
+        renderTime(placed_at),
+        effective_removed_at === null ? 'On site' : renderTime(effective_removed_at),
         ...(index === 0 ? totals : []),
       ];
     });
@@ -60,6 +70,7 @@ export function UnitsSection({ log }: SectionProps): VNode | null {
   return (
     <Section title="Equipment by unit">
       <DataTable
+        isStacked
         columns={COLUMNS}
         rows={rows}
         notes={[

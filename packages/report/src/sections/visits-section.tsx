@@ -14,7 +14,6 @@ const ON_SITE_COLUMNS: Column[] = [
   { label: 'Points dry', kind: 'number' },
   { label: 'Stalled points', kind: 'text' },
   { label: 'Technician', kind: 'text' },
-  { label: 'Entered', kind: 'time' },
 ];
 
 const REMOTE_COLUMNS: Column[] = [
@@ -31,7 +30,7 @@ function OnSiteVisits({ log }: { log: DryingLog }): VNode {
   const rows = log.records.visits
     .filter(({ remote }) => !remote)
     .sort((left, right) => compareStrings(left.visited_at, right.visited_at))
-    .map(({ visited_at, user_id, created_at }) => {
+    .map(({ visited_at, user_id }) => {
       const progress = getVisitProgress(log.progress.points, visited_at);
       return [
         log.formatTime(visited_at),
@@ -39,10 +38,9 @@ function OnSiteVisits({ log }: { log: DryingLog }): VNode {
         progress.pointCount === 0 ? '–' : `${progress.dryCount} of ${progress.pointCount}`,
         progress.stalledPointNumbers.join(', ') || 'None',
         log.getUserName(user_id) ?? '–',
-        log.formatTime(created_at),
       ];
     });
-  return <DataTable title="On-site visits" columns={ON_SITE_COLUMNS} rows={rows} />;
+  return <DataTable isStacked title="On-site visits" columns={ON_SITE_COLUMNS} rows={rows} />;
 }
 
 function RemoteDays({ log }: { log: DryingLog }): VNode {

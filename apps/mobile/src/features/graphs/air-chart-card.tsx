@@ -1,7 +1,7 @@
 import { formatRelativeDate } from '@drying/domain/formatting';
 import { calculateDifference } from '@drying/domain/numbers';
 import { getLocalDate } from '@drying/domain/time';
-import { createAirChart, type AirMeasure } from '@drying/report/charts/line-chart';
+import { createAirCharts, type AirMeasure } from '@drying/report/charts/line-chart';
 import type { AirReading, AirSeries } from '@drying/report/log/air-series';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
@@ -62,10 +62,8 @@ export function AirChartCard({
   measure,
   timeZone,
 }: AirChartCardProps): ReactElement {
-  const chart = useMemo(
-    () => createAirChart(airSeries, measure, timeZone),
-    [airSeries, measure, timeZone],
-  );
+  const charts = useMemo(() => createAirCharts(airSeries, timeZone), [airSeries, timeZone]);
+  const chart = charts?.[measure];
   const { label, unit, formatValue } = AIR_MEASURES[measure];
   const affectedReadings = airSeries.find(({ point }) => point === 'affected')?.readings ?? [];
   const latest = affectedReadings.at(-1);

@@ -1,25 +1,18 @@
 import { estimateDryTime } from '@drying/domain/dry-estimate';
 import { formatNumber, formatRelativeDate } from '@drying/domain/formatting';
 import type { PointProgress } from '@drying/domain/moisture-progress';
-import { POINT_STATE_LABELS, type PointState } from '@drying/domain/point-state';
+import { POINT_STATE_LABELS } from '@drying/domain/point-state';
 import { getLocalDate } from '@drying/domain/time';
 import { createMoistureChart } from '@drying/report/charts/line-chart';
 import { useMemo, type ReactElement } from 'react';
 import { useNow } from '../../session/use-now';
 import { Badge } from '../../ui/badge';
 import { Text } from '../../ui/text';
-import type { Tone } from '../../ui/theme';
+import { POINT_STATE_TONES } from '../points/point-tones';
 import { ChartCard, FirstReadingNotice, hasTrend } from './chart-card';
 import { TouchChart } from './touch-chart';
 
 const CHART_HEIGHT = 172;
-
-const STATE_TONES: Record<PointState, Tone> = {
-  drying: 'primary',
-  stalled: 'warning',
-  dry: 'success',
-  removed: 'neutral',
-};
 
 interface MoistureChartCardProps {
   progress: PointProgress;
@@ -49,7 +42,7 @@ export function MoistureChartCard({
     return { chart: createMoistureChart(progress, timeZone, estimate), dryAt: estimate };
   }, [progress, timeZone, isJobClosed]);
   const stateBadge = (chart || state === 'removed') && (
-    <Badge tone={STATE_TONES[state]} label={POINT_STATE_LABELS[state]} />
+    <Badge tone={POINT_STATE_TONES[state]} label={POINT_STATE_LABELS[state]} />
   );
 
   return (
