@@ -38,12 +38,6 @@ export function JobOverview({ records, progress, isFullyPulled }: JobOverviewPro
     showToast('primary', 'Add the address to get directions');
     editJob();
   });
-  const details = [
-    job.address,
-    `Class\u00a0${job.loss_class}`,
-    `Category\u00a0${job.category}`,
-    JOB_STATUS_LABELS[status],
-  ];
 
   return (
     <Column gap="md" style={styles.overview}>
@@ -51,8 +45,13 @@ export function JobOverview({ records, progress, isFullyPulled }: JobOverviewPro
         <Text role="heading" variant="title">
           {job.name}
         </Text>
+        {job.address !== '' && (
+          <Text variant="caption" color="muted">
+            {job.address}
+          </Text>
+        )}
         <Text variant="caption" color="muted">
-          {details.filter(Boolean).join(' · ')}
+          {`Class ${job.loss_class} · Category ${job.category} · ${JOB_STATUS_LABELS[status]}`}
         </Text>
       </Column>
       <Row wraps>

@@ -24,7 +24,7 @@ function listRowFields(sections: readonly VisitSection[], rowKey: string): Field
   return row ? listFields(row) : [];
 }
 
-/** The row's second field, else the next row. Null on the visit's last field. */
+/** The row's second field unless a unit filled it, else the next row. Null on the visit's last field. */
 function findNextField(
   sections: readonly VisitSection[],
   { draft, focus }: VisitEntryState,
@@ -32,7 +32,7 @@ function findNextField(
   if (!focus) return null;
   const fields = listRowFields(sections, focus.rowKey);
   const nextField = fields[fields.findIndex(({ name }) => name === focus.fieldName) + 1];
-  return nextField
+  return nextField && !draft.entries[focus.rowKey]?.auto
     ? { ...focus, fieldName: nextField.name }
     : findNextRow(sections, draft.entries, focus.rowKey);
 }
