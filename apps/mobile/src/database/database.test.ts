@@ -4,6 +4,7 @@ import { summarizeJob } from '@drying/domain/job-summary';
 import { addHours } from '@drying/domain/time';
 import { ROW_SCHEMAS } from '@drying/protocol/row-schemas';
 import { TABLE_NAMES } from '@drying/protocol/tables';
+import fc from 'fast-check';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { createNodeSqlite } from '../../../../test/support/node-sqlite';
 import {
@@ -419,6 +420,58 @@ describe('memory store', () => {
     const [{ summary }] = database.store.getOpenJobs();
     expect(summary).toMatchObject({ stalledCount: 1, chambers: [{ affectedAir: { rh: 98 } }] });
     expect(summary).toEqual(summarizeJob(await database.loadJobRecords(job.job_id)));
+  });
+
+  it('summarizes any visits and corrections as their full history does', async () => {
+    const readingArbitrary = fc.record({
+      visitIndex: fc.nat(3),
+      hour: fc.nat(3),
+      rh: fc.nat(100),
+      point: fc.constantFrom('affected', 'hvac'),
+      source: fc.constantFrom('manual', 'ble', 'gateway'),
+      correction: fc.option(fc.record({ targetIndex: fc.nat(), voided: fc.boolean() }), {
+        freq: 2,
+      }),
+    });
+    const property = fc.asyncProperty(
+      fc.array(readingArbitrary, { size: 'medium' }),
+      async (samples) => {
+        const job = await savePhoneJob(database);
+        const visits = [2, 0, 1].map((hour) =>
+          createRow('visits', { ...job, visited_at: addHours(NOW, hour), remote: hour === 1 }),
+        );
+        const readings = [];
+        for (const { visitIndex, hour, correction, ...values } of samples) {
+          const target = correction && readings[correction.targetIndex % readings.length];
+          const original = {
+            ...values,
+            visit_id: visits[visitIndex]?.id,
+            taken_at: addHours(NOW, hour),
+          };
+          readings.push(
+            target
+              ? {
+                  ...target,
+                  id: randomUUID(),
+                  source: 'manual',
+                  rh: values.rh,
+                  supersedes_id: target.id,
+                  voided: correction.voided,
+                }
+              : createAirReading({ ...job, ...original }),
+          );
+        }
+        await putRows('visits', visits);
+        await putRows('readings', readings);
+
+        const { summary } = database.store
+          .getOpenJobs()
+          .find(({ job: { id } }) => id === job.job_id);
+        expect(summary).toEqual(summarizeJob(await database.loadJobRecords(job.job_id)));
+      },
+    );
+
+    await fc.assert(property, { seed: 1, numRuns: 50 });
   });
 });
 

@@ -7,56 +7,11 @@ import { summarizeJob, type JobSummary } from '@drying/domain/job-summary';
 import type { JobTableName, Row } from '@drying/protocol/tables';
 import type { SqliteConnection } from '../platform/sqlite';
 import { findRows, IN_JSON_LIST, replaceRecords } from './statements';
+import { AIR_READING_CONDITION, MOISTURE_READING_CONDITION } from './summary-readings';
 import type { Transaction } from './transaction';
 
 /** Maps a job id to its summary. Null marks a job that is no longer open. */
 export type SummaryChanges = Map<string, JobSummary | null>;
-
-const JOB_IDS = 'SELECT value FROM json_each(?)';
-
-// A gateway stores thousands of readings per job, and a summary needs only the recent ones. Both
-// conditions select what people entered, what they corrected, and the gateway's recent readings.
-const AIR_READING_CONDITION = `id IN (
-  WITH job_ids AS (${JOB_IDS}),
-  entered AS (
-    SELECT id, supersedes_id FROM readings WHERE job_id IN job_ids AND source IN ('manual', 'ble')
-  ),
-  corrected AS (SELECT supersedes_id FROM entered WHERE supersedes_id IS NOT NULL)
-  SELECT id FROM entered
-  UNION ALL SELECT supersedes_id FROM corrected
-  UNION ALL SELECT (
-    SELECT id FROM readings
-    WHERE job_id = chambers.job_id AND source = 'gateway' AND chamber_id = chambers.id
-      AND point = 'affected' AND deleted_at IS NULL AND id NOT IN corrected
-    ORDER BY taken_at DESC, created_at DESC, id DESC LIMIT 1
-  ) FROM chambers WHERE job_id IN job_ids
-)`;
-
-const POINT_GATEWAY_READINGS = `moisture_readings
-  WHERE job_id = point.job_id AND source = 'gateway' AND moisture_point_id = point.id
-    AND deleted_at IS NULL`;
-
-// A point's state compares its latest reading with the newest one at least 42 hours older.
-const MOISTURE_READING_CONDITION = `id IN (
-  WITH job_ids AS (${JOB_IDS}),
-  entered AS (
-    SELECT id, supersedes_id FROM moisture_readings
-    WHERE job_id IN job_ids AND source IN ('manual', 'ble')
-  ),
-  windows AS MATERIALIZED (
-    SELECT id, job_id, (
-      SELECT max(taken_at) FROM ${POINT_GATEWAY_READINGS} AND taken_at <= (
-        SELECT strftime('%Y-%m-%dT%H:%M:%fZ', max(taken_at), '-48 hours')
-        FROM ${POINT_GATEWAY_READINGS}
-      )
-    ) AS start FROM moisture_points AS point WHERE job_id IN job_ids
-  )
-  SELECT id FROM entered
-  UNION ALL SELECT supersedes_id FROM entered WHERE supersedes_id IS NOT NULL
-  UNION ALL SELECT reading.id FROM windows CROSS JOIN moisture_readings AS reading
-    WHERE reading.job_id = windows.job_id AND source = 'gateway'
-      AND moisture_point_id = windows.id AND taken_at >= coalesce(start, '')
-)`;
 
 async function calculateSummaries(
   connection: SqliteConnection,
@@ -65,7 +20,7 @@ async function calculateSummaries(
 ): Promise<Map<string, JobSummary>> {
   async function loadByJobId<Name extends JobTableName>(
     table: Name,
-    condition = `job_id IN (${JOB_IDS})`,
+    condition = `job_id ${IN_JSON_LIST}`,
   ): Promise<Map<string | null, Row<Name>[]>> {
     const rows = await findRows(connection, table, `${condition} ORDER BY created_at, id`, [
       JSON.stringify(jobs.map((job) => job.id)),

@@ -1,6 +1,6 @@
 import type { JobSummary } from '@drying/domain/job-summary';
 import type { Row } from '@drying/protocol/tables';
-import { createStore, type Row as StoreRow } from 'tinybase/store';
+import { createStore, type Cell } from 'tinybase/store';
 import { getOrCreate } from './collections';
 import type { SummaryChanges } from './job-summaries';
 import type { QueueCounts } from './operation-queue';
@@ -49,6 +49,9 @@ export interface MemoryUpdate {
   queueCounts: QueueCounts | null;
 }
 
+/** A row is stored whole in this one cell: a cell per field makes a cold start several times slower. */
+const VALUE_CELL_ID = 'value';
+
 const OPEN_JOB_TABLES = ['jobs', 'job_summaries', 'pending_counts'] as const;
 
 const INITIAL_SYNC_STATUS = {
@@ -66,7 +69,7 @@ const INITIAL_SYNC_STATUS = {
  */
 export class MemoryStore {
   private readonly store = createStore().setValues(INITIAL_SYNC_STATUS);
-  private readonly rowCache = new Map<string, Map<string, StoreRow>>();
+  private readonly rowCache = new Map<string, Map<string, AnyRow>>();
   private readonly listCache = new Map<string, AnyRow[]>();
   private readonly openJobCache = new Map<string, OpenJob>();
   private openJobs: OpenJob[] | null = null;
@@ -83,7 +86,7 @@ export class MemoryStore {
   getRow<Name extends MemoryTableName>(table: Name, id: string): Row<Name> | undefined {
     if (!this.store.hasRow(table, id)) return undefined;
     const rows = getOrCreate(this.rowCache, table, () => new Map());
-    return getOrCreate(rows, id, () => this.store.getRow(table, id)) as Row<Name>;
+    return getOrCreate(rows, id, () => this.getValue(table, id)) as Row<Name>;
   }
 
   /** Returns the held rows in `created_at` order. */
@@ -100,8 +103,8 @@ export class MemoryStore {
     this.openJobs ??= this.getRows('jobs').map((job) =>
       getOrCreate(this.openJobCache, job.id, () => ({
         job,
-        summary: this.store.getCell('job_summaries', job.id, 'summary') as unknown as JobSummary,
-        pendingCount: Number(this.store.getCell('pending_counts', job.id, 'count') ?? 0),
+        summary: this.getValue('job_summaries', job.id) as JobSummary,
+        pendingCount: Number(this.getValue('pending_counts', job.id) ?? 0),
       })),
     );
     return this.openJobs;
@@ -136,14 +139,12 @@ export class MemoryStore {
         this.replaceRows(table, new Map(rows.map((row) => [row.id, row])), replacedIds);
       }
       for (const [jobId, summary] of summaries) {
-        if (summary) this.store.setCell('job_summaries', jobId, 'summary', { ...summary });
+        if (summary) this.setValue('job_summaries', jobId, summary);
         else this.store.delRow('job_summaries', jobId);
       }
       if (queueCounts) {
         const { pendingCountByJobId, ...totals } = queueCounts;
-        const counts = Object.entries(pendingCountByJobId);
-        const rows = new Map(counts.map(([jobId, count]) => [jobId, { count }]));
-        this.replaceRows('pending_counts', rows, 'all');
+        this.replaceRows('pending_counts', new Map(Object.entries(pendingCountByJobId)), 'all');
         this.updateSyncStatus(totals);
       }
     });
@@ -151,13 +152,21 @@ export class MemoryStore {
 
   private replaceRows(
     table: StoreTableName,
-    rows: Map<string, object>,
+    rows: Map<string, object | number>,
     replacedIds: string[] | 'all',
   ): void {
     for (const id of replacedIds === 'all' ? this.store.getRowIds(table) : replacedIds) {
       if (!rows.has(id)) this.store.delRow(table, id);
     }
-    for (const [id, row] of rows) this.store.setRow(table, id, row as StoreRow);
+    for (const [id, row] of rows) this.setValue(table, id, row);
+  }
+
+  private getValue(table: StoreTableName, id: string): unknown {
+    return this.store.getCell(table, id, VALUE_CELL_ID);
+  }
+
+  private setValue(table: StoreTableName, id: string, value: object | number): void {
+    this.store.setCell(table, id, VALUE_CELL_ID, value as Cell);
   }
 
   private clearCaches(table: string, id: string): void {

@@ -53,7 +53,10 @@ export async function checkMoistureScale(
     const point = await rows.getRow('moisture_points', String(row.moisture_point_id));
     if (point) checkMoistureRange('value', row.value, point.moisture_scale);
   }
-  if (change.table === 'dry_standards') checkMoistureRange('value', row.value, row.moisture_scale);
+  if (change.table === 'dry_standards') {
+    checkMoistureRange('value', row.value, row.moisture_scale);
+    checkMoistureRange('dry_goal', row.dry_goal, row.moisture_scale);
+  }
   if (change.table !== 'moisture_points') return;
 
   checkMoistureRange('dry_goal', row.dry_goal, row.moisture_scale);

@@ -369,6 +369,7 @@ CREATE INDEX signatures_job ON signatures (job_id);
 CREATE INDEX alert_rules_job ON alert_rules (job_id);
 CREATE INDEX alert_events_job ON alert_events (job_id);
 CREATE INDEX readings_job ON readings (job_id, source, chamber_id, point, taken_at);
+CREATE INDEX readings_corrections ON readings (job_id) WHERE supersedes_id IS NOT NULL;
 CREATE INDEX moisture_readings_job ON moisture_readings (job_id, source, moisture_point_id, taken_at);
 CREATE INDEX jobs_completed ON jobs (completed_at) WHERE deleted_at IS NULL;
 CREATE INDEX placements_equipment ON placements (equipment_id);
