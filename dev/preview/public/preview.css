@@ -49,6 +49,10 @@ div:has(> input[role='switch']) {
     background: #fff !important;
   }
 
+  &:has(:disabled) {
+    opacity: 0.5;
+  }
+
   &:has(:checked) > div:nth-child(2) {
     margin-left: -29px !important;
   }
