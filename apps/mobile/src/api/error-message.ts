@@ -1,5 +1,6 @@
 import type { ErrorCode } from '@drying/protocol/errors';
 import { SaveError, type SaveErrorCode } from '../database/save-error';
+import { DiskFullError } from '../platform/files';
 import { ApiError } from './api-error';
 
 const UNKNOWN_ERROR_MESSAGE = 'Something went wrong. Try again.';
@@ -38,6 +39,12 @@ const MESSAGES_BY_CODE: Record<ErrorCode | SaveErrorCode, string> = {
   too_large: 'This is too much to save at once. Save it in smaller parts.',
 };
 
+function isDiskFull(error: unknown): boolean {
+  if (error instanceof DiskFullError) return true;
+  // expo-sqlite reports SQLITE_FULL only through SQLite's own message.
+  return error instanceof Error && error.message.includes('database or disk is full');
+}
+
 /** Words the code of a failed request or a rejected save for the user. */
 export function getErrorCodeMessage(code: string): string {
   return MESSAGES_BY_CODE[code as ErrorCode] ?? UNKNOWN_ERROR_MESSAGE;
@@ -51,8 +58,7 @@ export function getErrorMessage(error: unknown): string {
     if (error.kind === 'timeout') return 'The server took too long to answer. Try again.';
     return error.code === null ? SERVER_ERROR_MESSAGE : getErrorCodeMessage(error.code);
   }
-  // expo-sqlite reports SQLITE_FULL only through SQLite's own message.
-  if (error instanceof Error && error.message.includes('database or disk is full')) {
+  if (isDiskFull(error)) {
     return 'This phone is out of storage. Free some space and try again.';
   }
   return UNKNOWN_ERROR_MESSAGE;
