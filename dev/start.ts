@@ -5,6 +5,8 @@ import { systemClock } from '@drying/server/adapters/clock';
 import type { Server } from '@drying/server/server';
 import { uploadDemoLogo } from './demo/demo-logo';
 import { DEMO_ADMIN, DEMO_TECHNICIAN, seedDemoCompany } from './demo/seed';
+import { GatewaySimulator } from './gateway/gateway-simulator';
+import { startSimulator } from './gateway/run-simulator';
 import { startMetro } from './preview/metro';
 import { consoleMailer } from './server/console-mailer';
 import { prepareDevDatabase } from './server/dev-database';
@@ -13,6 +15,7 @@ import { readFreePort } from './server/ports';
 
 const DEFAULT_SERVER_PORT = 3000;
 const DEFAULT_PREVIEW_PORT = 8081;
+const DEMO_BACKLOG_HOUR_COUNT = 12;
 const MEDIA_DIRECTORY = path.join(__dirname, '../.data/media');
 
 async function isDatabaseEmpty({ context }: Server): Promise<boolean> {
@@ -29,6 +32,7 @@ async function startDevelopment(): Promise<void> {
   const serverUrl = `http://${host}:${serverPort}`;
 
   await mkdir(MEDIA_DIRECTORY, { recursive: true });
+  const gatewaySimulator = new GatewaySimulator(systemClock.now);
   const server = await startDevServer({
     databaseUrl,
     host,
@@ -37,11 +41,18 @@ async function startDevelopment(): Promise<void> {
     mediaDirectory: MEDIA_DIRECTORY,
     clock: systemClock,
     mailer: consoleMailer,
+    gatewaySimulator,
   });
-  if (await isDatabaseEmpty(server)) {
+  const isFirstStart = await isDatabaseEmpty(server);
+  if (isFirstStart) {
     const { admin } = await seedDemoCompany({ url: serverUrl }, { now: new Date() });
     await uploadDemoLogo(serverUrl, admin.token);
   }
+  await startSimulator(
+    gatewaySimulator,
+    { url: serverUrl },
+    isFirstStart ? DEMO_BACKLOG_HOUR_COUNT : 0,
+  );
 
   // Exiting also ends Metro.
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {

@@ -12,16 +12,23 @@ import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { EquipmentControls } from '../equipment/equipment-controls';
 import type { SimulatedBluetooth } from '../equipment/simulated-bluetooth';
 import type { ConnectionSwitch } from '../fakes/connection-switch';
+import { GatewayControls } from '../gateway/gateway-controls';
 
 interface DevControlsProps {
   connection: ConnectionSwitch;
   bluetooth: SimulatedBluetooth;
+  serverUrl: string;
   /** Sections that only one entry point has. */
   children?: ReactNode;
 }
 
 /** A handle at the screen's right edge that opens the simulators' controls. */
-export function DevControls({ connection, bluetooth, children }: DevControlsProps): ReactElement {
+export function DevControls({
+  connection,
+  bluetooth,
+  serverUrl,
+  children,
+}: DevControlsProps): ReactElement {
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   const isOnline = useSyncExternalStore(connection.subscribe, connection.isOnline);
@@ -52,6 +59,7 @@ export function DevControls({ connection, bluetooth, children }: DevControlsProp
                 />
               </ListGroup>
             </Section>
+            <GatewayControls serverUrl={serverUrl} />
             {children}
             <EquipmentControls bluetooth={bluetooth} />
           </ScrollView>

@@ -9,15 +9,16 @@ import { createConnectionSwitch } from '../fakes/connection-switch';
 
 const connection = createConnectionSwitch();
 const bluetooth = new SimulatedBluetooth();
+const services = connection.wrapServices({ ...createNativeServices(), bluetooth });
 
 function AppWithControls({ children }: { children?: ReactNode }): ReactElement {
   return (
     <>
       {children}
-      <DevControls connection={connection} bluetooth={bluetooth} />
+      <DevControls connection={connection} bluetooth={bluetooth} serverUrl={services.serverUrl} />
     </>
   );
 }
 
 AppRegistry.setWrapperComponentProvider(() => AppWithControls);
-registerApp(connection.wrapServices({ ...createNativeServices(), bluetooth }));
+registerApp(services);

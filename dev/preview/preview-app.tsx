@@ -47,7 +47,7 @@ export async function createPreviewApp(): Promise<() => ReactElement> {
       <>
         <TextScaleContext value={textScale}>{root}</TextScaleContext>
         {settings.hasControls && (
-          <DevControls connection={connection} bluetooth={bluetooth}>
+          <DevControls connection={connection} bluetooth={bluetooth} serverUrl={services.serverUrl}>
             <DeviceControls device={device} />
           </DevControls>
         )}

@@ -5,6 +5,8 @@ import { createDiskMediaStorage } from '@drying/server/adapters/media-storage';
 import type { App } from '@drying/server/http/app';
 import { createServer, type Server } from '@drying/server/server';
 import { publishDemoFirmware } from '../equipment/demo-firmware';
+import type { GatewaySimulator } from '../gateway/gateway-simulator';
+import { registerSimulatorRoutes } from '../gateway/run-simulator';
 
 const SESSION_SECRET = 'development-only-session-secret-0123456789';
 
@@ -16,6 +18,7 @@ export interface DevServerOptions {
   mediaDirectory: string;
   clock: Clock;
   mailer: Mailer;
+  gatewaySimulator?: GatewaySimulator;
 }
 
 /** The preview has another origin. A phone has none, so the production server sends no CORS. */
@@ -35,7 +38,7 @@ function allowCrossOriginRequests(app: App): void {
 }
 
 export async function startDevServer(options: DevServerOptions): Promise<Server> {
-  const { host, port, mediaDirectory, ...dependencies } = options;
+  const { host, port, mediaDirectory, gatewaySimulator, ...dependencies } = options;
   const server = await createServer({
     ...dependencies,
     sessionSecret: SESSION_SECRET,
@@ -44,6 +47,7 @@ export async function startDevServer(options: DevServerOptions): Promise<Server>
   });
   await publishDemoFirmware(server.context.database);
   allowCrossOriginRequests(server.app);
+  if (gatewaySimulator) registerSimulatorRoutes(server.app, gatewaySimulator);
   await server.app.listen({ host, port });
   return server;
 }

@@ -1,9 +1,10 @@
 /** A job with a gateway and a smart dehumidifier, set up through the API. */
 import { createAlertRuleId, createEquipmentId } from '@drying/domain/identifiers';
+import type { AlertType } from '@drying/domain/vocabulary';
 import type { AlertPage } from '@drying/protocol/alerts';
 import type { GatewayTokenResponse, IngestResponse } from '@drying/protocol/ingest';
-import type { JobTableName, Row } from '@drying/protocol/tables';
-import { createUpsert, registerCompany, sendRequest, type TestUser } from './api-client';
+import type { JobTableName, Row, TableName } from '@drying/protocol/tables';
+import { createUpsert, registerCompany, sendRequest } from './api-client';
 import { createInsert, createUnitInsert, saveJob, saveRow } from './job-operations';
 
 export const GATEWAY_SERIAL = 'GW-10442';
@@ -20,9 +21,9 @@ export type GatewaySite = Awaited<ReturnType<typeof createGatewaySite>>;
 export async function createGatewaySite(
   server: { url: string },
   getNow: () => Date,
-  { gatewaySerial = GATEWAY_SERIAL, admin: givenAdmin = undefined as TestUser | undefined } = {},
+  gatewaySerial = GATEWAY_SERIAL,
 ) {
-  const admin = givenAdmin ?? (await registerCompany(server));
+  const admin = await registerCompany(server);
   const job = await saveJob(admin);
   const getUnitId = (serial: string) => createEquipmentId(admin.company.id, serial);
   const getTime = (minutesAgo = 0) =>
@@ -67,10 +68,10 @@ export async function createGatewaySite(
       }),
 
     /** An edit at the server's present time. */
-    update: (table, id: string, values: Record<string, unknown>) =>
+    update: (table: TableName, id: string, values: Record<string, unknown>) =>
       admin.save(createUpsert(table, { id, updated_at: getTime(), ...values })),
 
-    saveRule: (type, values: Record<string, unknown>) =>
+    saveRule: (type: AlertType, values: Record<string, unknown>) =>
       saveRow(admin, 'alert_rules', {
         id: createAlertRuleId(job.job_id, type),
         job_id: job.job_id,

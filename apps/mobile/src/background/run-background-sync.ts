@@ -1,7 +1,17 @@
+import { isConnectionError } from '../api/api-error';
+import { getAlertFeed } from '../features/alerts/alert-feed';
 import type { Services } from '../platform/services';
 import { runWithSession } from '../session/auth-manager';
 
-/** Syncs the signed-in user's data without any screen. Does nothing when signed out. */
+/** Syncs and notifies of new alerts without any screen. Does nothing when signed out or offline. */
 export async function runBackgroundSync(services: Services): Promise<void> {
-  await runWithSession(services, (session) => session.sync.syncNow());
+  await runWithSession(services, async (session) => {
+    // The sync comes first because it can raise an alert.
+    await session.sync.syncNow();
+    try {
+      await getAlertFeed(session, services).poll();
+    } catch (error) {
+      if (!isConnectionError(error)) throw error;
+    }
+  });
 }

@@ -1,18 +1,27 @@
-import type { Row } from '@drying/protocol/tables';
-import { useCallback } from 'react';
+import { getEffectiveAlertRule, type AlertRange } from '@drying/domain/alerts/alert-rules';
+import { groupBy } from '@drying/domain/collections';
+import { useMemo } from 'react';
 import { useRows } from '../../database/hooks/use-rows';
+import { listActiveAlerts, type AlertEntry } from './alert-lists';
 
-export type ActiveAlert = Pick<Row<'alert_events'>, 'job_id' | 'type' | 'title' | 'created_at'>;
-
-/** Unacknowledged alerts, including those that the phone derives offline. */
-export function useActiveAlerts(): readonly ActiveAlert[] {
-  return useRows('alert_events');
+/** The alerts that are neither acknowledged nor cleared, with those that the phone derives offline. */
+export function useActiveAlerts(): readonly AlertEntry[] {
+  const alerts = useRows('alert_events');
+  const equipment = useRows('equipment');
+  const openJobs = useRows('jobs');
+  const openPlacements = useRows('placements');
+  const rules = useRows('alert_rules');
+  return useMemo(
+    () => listActiveAlerts({ alerts, equipment, openJobs, openPlacements, rules }),
+    [alerts, equipment, openJobs, openPlacements, rules],
+  );
 }
 
-export function useGppRangeLookup(): (jobId: string) => { min: number | null; max: number | null } {
+/** Returns a function that gives an open job's GPP range. */
+export function useGppRangeLookup(): (jobId: string) => AlertRange {
   const rules = useRows('alert_rules');
-  return useCallback(
-    (jobId) => rules.find((row) => row.job_id === jobId && row.type === 'gpp') ?? { min: null, max: 75 },
-    [rules],
-  );
+  return useMemo(() => {
+    const rulesByJobId = groupBy(rules, (rule) => rule.job_id);
+    return (jobId) => getEffectiveAlertRule(rulesByJobId.get(jobId) ?? [], 'gpp');
+  }, [rules]);
 }

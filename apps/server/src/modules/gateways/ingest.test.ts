@@ -361,7 +361,7 @@ describe('POST /ingest/ruuvi', () => {
   const HUMID_ADVERTISEMENT = ADVERTISEMENT.replace('5394', '7530');
 
   beforeEach(async () => {
-    site = await createGatewaySite(server, server.clock.now, { gatewaySerial: GATEWAY_MAC });
+    site = await createGatewaySite(server, server.clock.now, GATEWAY_MAC);
     await site.place(TAG_MAC, 'tag_sensor');
   });
 

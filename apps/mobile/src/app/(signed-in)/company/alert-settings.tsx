@@ -1,0 +1,1 @@
+export { AlertSettingsPickerScreen as default } from '../../../features/alerts/alert-settings-picker-screen';

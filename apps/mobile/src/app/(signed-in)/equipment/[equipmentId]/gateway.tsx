@@ -1,0 +1,1 @@
+export { GatewayScreen as default } from '../../../../features/alerts/gateway-screen';

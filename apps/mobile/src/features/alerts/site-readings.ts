@@ -1,0 +1,30 @@
+/** What a job's gateways last reported. */
+import { isReportStale } from '@drying/domain/alerts/alert-conditions';
+import { findLatestAirReading } from '@drying/domain/air-readings';
+import { getCurrentReadings } from '@drying/domain/corrections';
+import { getOpenPlacements } from '@drying/domain/placements';
+import type { JobRecords, Row } from '@drying/protocol/tables';
+
+export interface ChamberAir {
+  chamber: Row<'chambers'>;
+  reading: Row<'readings'>;
+}
+
+export function listPlacedGateways(records: JobRecords): Row<'equipment'>[] {
+  const placedIds = new Set(getOpenPlacements(records).map((placement) => placement.equipment_id));
+  return records.equipment.filter((unit) => unit.type === 'gateway' && placedIds.has(unit.id));
+}
+
+/** Each chamber's latest affected air, if a gateway reported it recently enough to count as live. */
+export function listLiveAir(records: JobRecords, now: string): ChamberAir[] {
+  const recentReadings = records.readings.filter(
+    (reading) => !isReportStale(reading.taken_at, now),
+  );
+  const readings = getCurrentReadings(recentReadings, records.visits).filter(
+    (reading) => !reading.on_site,
+  );
+  return records.chambers.flatMap((chamber) => {
+    const reading = findLatestAirReading(readings, chamber.id, 'affected');
+    return reading ? [{ chamber, reading }] : [];
+  });
+}
