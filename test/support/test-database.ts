@@ -87,3 +87,19 @@ export async function createEmptyDatabase(): Promise<TestDatabase> {
   await runWithClient((client) => cloneDatabase(client, database.name, 'template0'));
   return database;
 }
+
+/** Makes one database behave as if PostgreSQL had stopped, or started again. */
+export async function setDatabaseAvailability(
+  databaseUrl: string,
+  isAvailable: boolean,
+): Promise<void> {
+  const name = new URL(databaseUrl).pathname.slice(1);
+  await runWithClient(async (client) => {
+    await client.query(`ALTER DATABASE ${name} ALLOW_CONNECTIONS ${isAvailable}`);
+    if (isAvailable) return;
+    await client.query(
+      'SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = $1',
+      [name],
+    );
+  });
+}

@@ -36,7 +36,14 @@ export async function startWorker(context: ServerContext): Promise<Worker> {
   const { signal: stopSignal } = stopController;
   const stopRequested = once(stopSignal, 'abort');
 
-  function startRunner(): Promise<Runner> {
+  /** The id of the last worker pool that could not record a task's result. */
+  let failedPoolId: string | undefined;
+
+  async function startRunner(): Promise<Runner> {
+    // A task whose result was not recorded would otherwise stay locked for 4 hours.
+    if (failedPoolId !== undefined) {
+      await pool.query('SELECT graphile_worker.force_unlock_workers($1)', [[failedPoolId]]);
+    }
     return run({
       pgPool: pool,
       taskList: createTaskList(context),
@@ -44,19 +51,32 @@ export async function startWorker(context: ServerContext): Promise<Worker> {
       concurrency: CONCURRENCY,
       pollInterval: POLL_INTERVAL_MS,
       noHandleSignals: true,
+      // Without batching, a failure to record a result is an unhandled rejection (version 0.17).
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
       // The metadata argument holds task payloads, so only the message is logged.
       logger: new Logger(() => (level, message) => logger[LOG_METHODS[level]](message)),
     });
   }
 
-  /** A runner exits when it cannot record a task's result, as during a PostgreSQL restart. */
+  async function waitForRunnerExit(runner: Runner): Promise<void> {
+    // After this event, version 0.17 may never finish stopping, so the exit is not awaited.
+    const failure = new Promise<void>((resolve) => {
+      runner.events.once('pool:fatalError', ({ workerPool }) => {
+        failedPoolId = workerPool.id;
+        runner.stop().catch((error) => logger.warn({ err: error }, 'Task runner failed to stop'));
+        resolve();
+      });
+    });
+    await Promise.race([runner.promise, failure, stopRequested]);
+    if (stopSignal.aborted) await Promise.race([runner.stop(), failure]);
+  }
+
+  /** Replaces a runner that exits or fails, as one does during a PostgreSQL restart. */
   async function superviseRunner(firstRunner: Runner): Promise<void> {
     let runner: Runner | undefined = firstRunner;
     while (runner || !stopSignal.aborted) {
       try {
-        runner ??= await startRunner();
-        await Promise.race([runner.promise, stopRequested]);
-        if (stopSignal.aborted) await runner.stop();
+        await waitForRunnerExit(runner ?? (await startRunner()));
       } catch (error) {
         logger.warn({ err: error }, 'Task runner failed');
       }
