@@ -69,7 +69,8 @@ export const scenarios: Scenario[] = [
       await waitForText('What to do next');
       await capture('stalled-chamber');
       await open(`/jobs/${dodge.id}`);
-      await press(/reached goal|1 room|2 rooms/);
+      await press('Kitchen');
+      await waitForText('Recommend equipment');
       await capture('closed');
       await open(`/jobs/${maple.id}/chambers/${maple.getChamberId('Attic')}`);
       await waitForText('This chamber is not here');
@@ -157,9 +158,12 @@ export const scenarios: Scenario[] = [
       await press('Subfloor');
       await fill('Dry standard', '');
       await press('Save');
-      await press('Subfloor');
+      await press('Plywood · no reading · no goal');
       await waitForText('Delete point');
       await capture('point-without-goal');
+      await open(`/jobs/${job_id}/dry-standards`);
+      await waitForText('Still to measure');
+      await capture('missing-standard');
     },
   },
   {

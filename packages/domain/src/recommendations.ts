@@ -146,17 +146,19 @@ function calculateCoverage(unit: Capacity, recommendation: Recommendation): numb
   return capacity === null || requiredCapacity === null ? 0 : capacity / requiredCapacity;
 }
 
-/** The fewest units that meet the recommendation, ending with the smallest that suffices. */
+/** The fewest units that supply `requiredCoverage`, ending with the smallest that suffices. */
 function selectDehumidifiers<Unit extends Capacity>(
   units: readonly Unit[],
   recommendation: Recommendation,
+  requiredCoverage = 1,
 ): { units: Unit[]; isSufficient: boolean } {
+  if (requiredCoverage <= 0) return { units: [], isSufficient: true };
   const candidates = units
     .map((unit) => ({ unit, coverage: calculateCoverage(unit, recommendation) }))
     .filter(({ coverage }) => coverage > 0)
     .sort((left, right) => left.coverage - right.coverage);
   const selectedUnits: Unit[] = [];
-  let remainingCoverage = 1;
+  let remainingCoverage = requiredCoverage;
   for (;;) {
     const last = candidates.find(
       ({ coverage }) => calculateDifference(coverage, remainingCoverage) >= 0,
@@ -176,23 +178,28 @@ export interface UnitSelection<Unit> {
   missingAirMoverCount: number;
 }
 
-/** Turns a recommendation into a choice among `availableUnits`. */
+/** Chooses among `availableUnits` what the recommendation needs besides `openPlacements`. */
 export function selectUnits<Unit extends Capacity & { type: EquipmentType }>(
   recommendation: Recommendation,
   availableUnits: readonly Unit[],
+  openPlacements: readonly Placement[] = [],
 ): UnitSelection<Unit> {
+  const placedCoverage = sumBy(
+    openPlacements.filter((unit) => unit.equipment_type === 'dehumidifier'),
+    (unit) => calculateCoverage(unit, recommendation),
+  );
   const { units: dehumidifiers, isSufficient } = selectDehumidifiers(
     availableUnits.filter(({ type }) => type === 'dehumidifier'),
     recommendation,
+    calculateDifference(1, placedCoverage),
   );
-  const airMovers = availableUnits
-    .filter(({ type }) => type === 'air_mover')
-    .slice(0, recommendation.airMovers.min);
+  const neededCount = comparePlacements(recommendation, openPlacements).missingAirMoverCount;
+  const airMovers = availableUnits.filter(({ type }) => type === 'air_mover').slice(0, neededCount);
   return {
     dehumidifiers,
     isCapacityShort: !isSufficient,
     airMovers,
-    missingAirMoverCount: recommendation.airMovers.min - airMovers.length,
+    missingAirMoverCount: neededCount - airMovers.length,
   };
 }
 

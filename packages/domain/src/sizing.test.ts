@@ -180,6 +180,15 @@ describe('selectUnits', () => {
     expect(dehumidifiers.map((unit) => unit.capacity_ppd)).toEqual([165, 80]);
   });
 
+  it('adds only the capacity that the placed dehumidifiers lack', () => {
+    const placed = createRow('placements', { equipment_type: 'dehumidifier', capacity_ppd: 165 });
+    const units = [70, 130, 80].map((capacity_ppd) => createUnit({ capacity_ppd }));
+
+    expect(selectUnits(recommendation, units, [placed]).dehumidifiers).toMatchObject([
+      { capacity_ppd: 80 },
+    ]);
+  });
+
   it('reports the air movers that the inventory lacks', () => {
     expect(
       selectUnits(recommendation, [createUnit({ type: 'air_mover' })]).missingAirMoverCount,

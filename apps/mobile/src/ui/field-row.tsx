@@ -7,7 +7,7 @@ export function FieldRow({ children }: { children: ReactNode }): ReactElement {
   const isLargeText = useIsLargeText();
   if (isLargeText) return <Column gap="md">{children}</Column>;
   return (
-    <Row align="flex-start" gap="md">
+    <Row align="stretch" gap="md">
       {Children.map(children, (field) => field && <Column isFlexible>{field}</Column>)}
     </Row>
   );

@@ -13,7 +13,7 @@ import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { FINDING_TONES } from '../findings/finding-tones';
 import { AirStats } from './air-stats';
-import { describeChamberContents, type ChamberSummary } from './chamber-summary';
+import { describeChamberContents, listCardFindings, type ChamberSummary } from './chamber-summary';
 import { DryBadge } from './dry-badge';
 import { TrendNotice } from './trend-notice';
 
@@ -41,13 +41,10 @@ function ChamberHeading({ summary }: ChamberCardProps): ReactElement {
   );
 }
 
-/** The most urgent finding, or the trend when nothing is wrong. */
-function DryingNotice({ summary: { findings, trend } }: ChamberCardProps): ReactElement | null {
-  const [finding, ...otherFindings] = findings.filter(
-    ({ severity }) => severity === 'danger' || severity === 'warning',
-  );
-  if (!finding) return trend && <TrendNotice trend={trend} />;
-  const remainder = otherFindings.length > 0 ? ` ${otherFindings.length} more to check.` : '';
+function DryingNotice({ summary }: ChamberCardProps): ReactElement | null {
+  const [finding, ...otherFindings] = listCardFindings(summary);
+  if (!finding) return summary.trend && <TrendNotice trend={summary.trend} />;
+  const remainder = otherFindings.length > 0 ? ` (+${otherFindings.length} more)` : '';
   return <Notice tone={FINDING_TONES[finding.severity]} message={finding.message + remainder} />;
 }
 

@@ -1,9 +1,12 @@
 import { calculateCircuitLoad } from '@drying/domain/circuit-load';
+import { isBillableType } from '@drying/domain/equipment';
 import { formatWeekdayTime } from '@drying/domain/formatting';
 import { getCategoryAdvice } from '@drying/domain/safety-advice';
 import type { JobRecords } from '@drying/protocol/tables';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactElement } from 'react';
 import { Card } from '../../ui/card';
+import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { ListGroup } from '../../ui/list';
 import { SegmentedProgress } from '../../ui/progress';
@@ -49,7 +52,10 @@ function ConditionsCard({ records, summary }: ChamberOverviewProps): ReactElemen
 export function ChamberOverview({ records, summary }: ChamberOverviewProps): ReactElement {
   const { chamber, rooms, progress, findings, openPlacements } = summary;
   const { loss_class, category } = progress.severity;
-  const circuitLoad = calculateCircuitLoad(openPlacements);
+  // Sensors and gateways, which are not billed, draw no load worth counting.
+  const circuitLoad = calculateCircuitLoad(
+    openPlacements.filter((unit) => isBillableType(unit.equipment_type)),
+  );
   return (
     <Column gap="md">
       <Column>
@@ -60,7 +66,12 @@ export function ChamberOverview({ records, summary }: ChamberOverviewProps): Rea
           {`${describeChamberContents(summary)} · Class ${loss_class} · Category ${category}`}
         </Text>
       </Column>
-      {chamber.notes !== '' && <Text>{chamber.notes}</Text>}
+      {chamber.notes !== '' && (
+        <Row>
+          <Icon source={StickyNote} color="muted" size={16} />
+          <Text variant="note">{chamber.notes}</Text>
+        </Row>
+      )}
       {records.job.completed_at === null && <SafetyNotice advice={getCategoryAdvice(category)} />}
       <ConditionsCard records={records} summary={summary} />
       {findings.length > 0 && (

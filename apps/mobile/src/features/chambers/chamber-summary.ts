@@ -70,6 +70,21 @@ export function summarizeChambers(records: JobRecords, now: string): ChamberSumm
     );
 }
 
+/**
+ * The findings that take the trend's position on a chamber's card. While GPP is falling, the trend
+ * says more than a shortfall against the recommendation does.
+ */
+export function listCardFindings({ findings, trend }: ChamberSummary): Finding[] {
+  const problems = findings.filter(
+    ({ severity }) => severity === 'danger' || severity === 'warning',
+  );
+  const isGppFalling = (trend?.gppChange ?? 0) < 0;
+  const hasOnlyShortfalls = problems.every(
+    ({ type }) => type === 'low_dehumidifier_capacity' || type === 'too_few_air_movers',
+  );
+  return isGppFalling && hasOnlyShortfalls ? [] : problems;
+}
+
 /** "1 room · 3,840 ft³ · 7 units" */
 export function describeChamberContents({ rooms, openPlacements }: ChamberSummary): string {
   const roomParts =

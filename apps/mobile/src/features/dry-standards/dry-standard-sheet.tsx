@@ -112,7 +112,7 @@ export function DryStandardSheet({
         control={control}
         name="location"
         label="Where you measured (optional)"
-        placeholder="Upstairs hall"
+        placeholder="Such as upstairs hall"
       />
       {save.errorMessage && <Notice tone="danger" message={save.errorMessage} />}
       {standard && (

@@ -22,7 +22,7 @@ export function MaterialField({
     <Column gap="xs">
       <TextField
         label="Material"
-        placeholder="Choose below, or type one"
+        placeholder="Choose or type"
         value={value}
         error={error && `Material ${error}.`}
         onChangeText={onChange}

@@ -10,7 +10,7 @@ import { Column, Row } from '../../ui/layout';
 import { ListGroup } from '../../ui/list';
 import { TONE_ICONS } from '../../ui/notice';
 import { Text } from '../../ui/text';
-import { SPACING, TONE_COLORS } from '../../ui/theme';
+import { MIN_TOUCH_SIZE, SPACING, TONE_COLORS } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { FINDING_TONES } from './finding-tones';
 
@@ -33,12 +33,22 @@ function getActionPath({ type, subjectId, numbers }: Finding, chamberId: string)
   }
 }
 
+/** Of a long list, one finding per type, so that many stalled points hide no other problem. */
+function selectCollapsedFindings(findings: Finding[]): Finding[] {
+  if (findings.length <= COLLAPSED_FINDING_COUNT) return findings;
+  return findings
+    .filter((finding, index) => finding.type !== findings[index - 1]?.type)
+    .slice(0, COLLAPSED_FINDING_COUNT);
+}
+
 interface FindingRowProps {
   finding: Finding;
+  /** False when the row above gives the same next action. */
+  showsNextAction: boolean;
   chamber: TableRow<'chambers'>;
 }
 
-function FindingRow({ finding, chamber }: FindingRowProps): ReactElement {
+function FindingRow({ finding, showsNextAction, chamber }: FindingRowProps): ReactElement {
   const tone = FINDING_TONES[finding.severity];
   const color = TONE_COLORS[tone].foreground;
   const path = getActionPath(finding, chamber.id);
@@ -47,9 +57,11 @@ function FindingRow({ finding, chamber }: FindingRowProps): ReactElement {
       <Icon source={TONE_ICONS[tone]} color={color} />
       <Column isFlexible style={styles.text}>
         <Text variant="note">{finding.message}</Text>
-        <Text variant="captionStrong" color={color}>
-          {finding.nextAction}
-        </Text>
+        {showsNextAction && (
+          <Text variant="captionStrong" color={color}>
+            {finding.nextAction}
+          </Text>
+        )}
       </Column>
       {path !== null && <Icon source={ChevronRight} color="muted" size={18} />}
     </Row>
@@ -69,12 +81,17 @@ interface FindingGroupProps {
 export function FindingGroup({ findings, chamber }: FindingGroupProps): ReactElement | null {
   const [isExpanded, setIsExpanded] = useState(false);
   if (findings.length === 0) return null;
-  const visibleFindings = isExpanded ? findings : findings.slice(0, COLLAPSED_FINDING_COUNT);
+  const visibleFindings = isExpanded ? findings : selectCollapsedFindings(findings);
   const hiddenCount = findings.length - visibleFindings.length;
   return (
     <ListGroup>
-      {visibleFindings.map((finding) => (
-        <FindingRow key={finding.type + finding.subjectId} finding={finding} chamber={chamber} />
+      {visibleFindings.map((finding, index) => (
+        <FindingRow
+          key={finding.type + finding.subjectId}
+          finding={finding}
+          showsNextAction={finding.nextAction !== visibleFindings[index - 1]?.nextAction}
+          chamber={chamber}
+        />
       ))}
       {hiddenCount > 0 && (
         <Button
@@ -88,6 +105,6 @@ export function FindingGroup({ findings, chamber }: FindingGroupProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  row: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   text: { gap: 2 },
 });

@@ -38,7 +38,12 @@ export function GoalFields({ control, records }: GoalFieldsProps): ReactElement 
     <Column gap="sm">
       <FieldRow>
         {(!storedStandard || standardText !== '') && (
-          <FormTextField name="standard_value" label="Dry standard" {...inputProps} />
+          <FormTextField
+            name="standard_value"
+            label="Dry standard"
+            hint={storedStandard && `Replaces ${formatNumber(storedStandard.value)}`}
+            {...inputProps}
+          />
         )}
         <FormTextField
           name="dry_goal"

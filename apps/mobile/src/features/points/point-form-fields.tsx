@@ -56,6 +56,8 @@ export function PointFormFields({
 
   function changeMaterial(name: string): void {
     setValue('material', name, changeOptions);
+    // A standard that was typed belongs to the previous material.
+    setValue('standard_value', '', changeOptions);
     if (!isScaleFixed) setValue('moisture_scale', suggestScale(records, name), changeOptions);
   }
 
@@ -75,7 +77,7 @@ export function PointFormFields({
           control={control}
           name="label"
           label="Location"
-          placeholder="Choose below, or type one"
+          placeholder="Choose or type"
         />
         <SuggestionChips
           label="Common locations"

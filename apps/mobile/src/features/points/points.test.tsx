@@ -130,6 +130,18 @@ describe('adding points', () => {
     });
   });
 
+  it('does not carry a typed dry standard to another material', async () => {
+    const { admin, chamberPath } = await createJob();
+    await launchApp(admin, chamberPath);
+    await press('Add point');
+    await press('Plywood');
+    await fill('Dry standard', '11');
+
+    await press('Drywall');
+
+    expect(screen.getByLabelText('Dry standard')).toHaveDisplayValue('');
+  });
+
   it('names each invalid field', async () => {
     const { admin, chamberPath } = await createJob();
     await launchApp(admin, chamberPath);

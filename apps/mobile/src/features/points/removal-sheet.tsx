@@ -88,7 +88,7 @@ export function RemovalSheet({
         control={control}
         name="removal_note"
         label="What was removed (optional)"
-        placeholder="Cut out 2 ft"
+        placeholder="Such as cut out 2 ft"
       />
       <FormDateField
         control={control}

@@ -4,25 +4,28 @@ import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 import { ListRow } from '../../ui/list';
 
-function describeCircuits(requirement: CircuitRequirement): string {
-  const { breakerAmps, usableAmps, circuitCount, oversizedUnitCount } = requirement;
-  const circuits = `${formatCount(circuitCount, 'circuit')} of ${breakerAmps} A (${usableAmps} A usable)`;
-  if (oversizedUnitCount === 0) return circuits;
-  return `${circuits}, and a larger one for ${formatCount(oversizedUnitCount, 'unit')}`;
+/** "2 × 15 A" */
+function describeCircuits({
+  breakerAmps,
+  circuitCount,
+  oversizedUnitCount,
+}: CircuitRequirement): string {
+  const circuits = `${circuitCount} × ${breakerAmps} A`;
+  return oversizedUnitCount === 0 ? circuits : `${circuits} and ${oversizedUnitCount} larger`;
 }
 
 export function CircuitLoadRow({ load }: { load: CircuitLoad }): ReactElement {
   const { totalAmps, circuits, unratedUnitCount } = load;
-  const unratedNote =
-    unratedUnitCount > 0
-      ? `\nLeaves out ${formatCount(unratedUnitCount, 'unit')} with no rating`
-      : '';
+  const lines = [
+    `Circuits at 80 %: ${circuits.map(describeCircuits).join(', or ')}`,
+    unratedUnitCount > 0 && `Leaves out ${formatCount(unratedUnitCount, 'unit')} with no rating`,
+  ];
   return (
     <ListRow
       icon={Zap}
       tone="neutral"
       title={`Circuit load ${formatNumber(totalAmps, 1)} A`}
-      subtitle={circuits.map(describeCircuits).join(', or\n') + unratedNote}
+      subtitle={lines.filter(Boolean).join('\n')}
     />
   );
 }

@@ -1,9 +1,5 @@
 import { formatNumber, formatRange } from '@drying/domain/formatting';
-import {
-  getRecommendation,
-  isAcceptedEstimateOutdated,
-  RECOMMENDATION_SOURCE_LABELS,
-} from '@drying/domain/recommendations';
+import { getRecommendation, isAcceptedEstimateOutdated } from '@drying/domain/recommendations';
 import { router } from 'expo-router';
 import Calculator from 'lucide-react-native/icons/calculator';
 import type { ReactElement } from 'react';
@@ -13,18 +9,16 @@ import type { ChamberProps } from '../chambers/chamber-loader';
 export function RecommendationRow({ records, chamber }: ChamberProps): ReactElement | null {
   const recommendation = getRecommendation(records, chamber.id);
   if (!recommendation) return null;
-  const { source, pintsPerDay, airMovers } = recommendation;
+  const { pintsPerDay, airMovers } = recommendation;
   const isOutdated = isAcceptedEstimateOutdated(records, chamber.id);
-  const figures = `${formatNumber(pintsPerDay)} pints/day, ${formatRange(airMovers)} air movers`;
+  const figures = `${formatNumber(pintsPerDay)} pints/day · ${formatRange(airMovers)} air movers`;
   return (
     <ListRow
       icon={Calculator}
       tone={isOutdated ? 'warning' : 'primary'}
       title="Recommend equipment"
       subtitle={
-        isOutdated
-          ? 'The rooms or the class changed since you accepted an estimate'
-          : `${RECOMMENDATION_SOURCE_LABELS[source]}: ${figures}`
+        isOutdated ? 'The rooms or the class changed since you accepted an estimate' : figures
       }
       onPress={() => router.push(`/jobs/${chamber.job_id}/chambers/${chamber.id}/sizing`)}
     />

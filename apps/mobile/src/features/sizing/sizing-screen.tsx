@@ -96,9 +96,7 @@ function Sizing({
             message={`In class 4 the methods differ: ${formatNumber(quick.pintsPerDay)} pints/day by the quick estimate, ${formatNumber(worksheet.pintsPerDay)} by the worksheet.`}
           />
         )}
-        {needsWetAreas && (
-          <Notice message="Enter each room's wet areas below to count air movers." />
-        )}
+        {needsWetAreas && <Notice message="Enter the wet areas below to count air movers." />}
         {isWorksheetFilled && !isWorksheetSelected && (
           <Notice message="This chamber has wet areas, so findings and the report use the worksheet." />
         )}
