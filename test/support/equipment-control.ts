@@ -6,9 +6,18 @@ import {
 } from '../../dev/equipment/simulated-dehumidifier';
 import { navigate } from './interactions';
 import { saveJob, saveRow } from './job-operations';
-import { createCompany, launchApp } from './render-app';
+import { createCompany, launchApp, type Phone } from './render-app';
+import { trackTimers } from './track-timers';
 
 const SERIAL = 'DH-2231';
+const BLUETOOTH_FILES = /src\/bluetooth\/|features\/equipment-|dev\/equipment\//;
+
+export const NO_ACTIVITY = {
+  isScanning: false,
+  connectionCount: 0,
+  listenerCount: 0,
+  timerCount: 0,
+};
 
 /** Launches a phone beside one running dehumidifier that is placed on a job. */
 export async function launchBesideDehumidifier(state: Partial<DehumidifierState> = {}) {
@@ -31,4 +40,19 @@ export async function launchBesideDehumidifier(state: Partial<DehumidifierState>
 
 export function getSwitchValue(label: string): boolean {
   return screen.getByLabelText(label).props.value;
+}
+
+/** Registers Jest hooks. The returned function reports what Bluetooth code still has running. */
+export function trackBluetoothActivity() {
+  let timers: ReturnType<typeof trackTimers>;
+  beforeEach(() => {
+    timers = trackTimers(BLUETOOTH_FILES);
+  });
+  afterEach(() => {
+    timers.stopTracking();
+  });
+  return (phone: Phone) => ({
+    ...phone.bluetooth.getActivity(),
+    timerCount: timers.getPendingCount(),
+  });
 }

@@ -1,32 +1,39 @@
 /**
- * Returns the ids of the pending timers that were started in a file matching `filePattern`.
- * `jest.restoreAllMocks` ends the tracking.
+ * Tracks the pending timers that files matching `filePattern` start, until `stopTracking`.
+ * It assigns the globals, because Testing Library takes a spied `setTimeout` for fake timers.
  */
-export function trackTimers(filePattern: RegExp): Set<unknown> {
+export function trackTimers(filePattern: RegExp) {
+  const { setTimeout, setInterval, clearTimeout, clearInterval } = globalThis;
   const pendingTimers = new Set<unknown>();
 
-  for (const name of ['setTimeout', 'setInterval'] as const) {
-    const startTimer = globalThis[name];
-    jest.spyOn(globalThis, name).mockImplementation((callback, delayMs, ...args) => {
+  function wrapStartFunction(startTimer) {
+    return (callback, delayMs, ...args) => {
       const timer = startTimer(() => {
-        if (name === 'setTimeout') pendingTimers.delete(timer);
+        if (startTimer === setTimeout) pendingTimers.delete(timer);
         callback(...args);
       }, delayMs);
-      const callerFrame = new Error()
-        .stack!.split('\n')
-        .slice(1)
-        .find((frame) => !/track-timers|jest-mock/.test(frame));
-      if (filePattern.test(callerFrame ?? '')) pendingTimers.add(timer);
+      const [, , callerFrame = ''] = new Error().stack.split('\n');
+      if (filePattern.test(callerFrame)) pendingTimers.add(timer);
       return timer;
-    });
+    };
   }
 
-  for (const name of ['clearTimeout', 'clearInterval'] as const) {
-    const clearTimer = globalThis[name];
-    jest.spyOn(globalThis, name).mockImplementation((timer) => {
+  function wrapClearFunction(clearTimer) {
+    return (timer) => {
       pendingTimers.delete(timer);
       clearTimer(timer);
-    });
+    };
   }
-  return pendingTimers;
+
+  Object.assign(globalThis, {
+    setTimeout: wrapStartFunction(setTimeout),
+    setInterval: wrapStartFunction(setInterval),
+    clearTimeout: wrapClearFunction(clearTimeout),
+    clearInterval: wrapClearFunction(clearInterval),
+  });
+  return {
+    getPendingCount: () => pendingTimers.size,
+    stopTracking: () =>
+      Object.assign(globalThis, { setTimeout, setInterval, clearTimeout, clearInterval }),
+  };
 }

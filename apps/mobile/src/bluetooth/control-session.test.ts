@@ -211,4 +211,15 @@ describe('attribution of a power change', () => {
 
     expect(onContact.mock.lastCall).toMatchObject([{ status: { power: false } }, false]);
   });
+
+  it('does not mark a unit that stops after an unanswered command had no effect', async () => {
+    const { unit, session, onContact } = await connectControlSession();
+    unit.radio.writeFault = 'no_reply';
+    await settlePromise(session.sendCommand(POWER_OFF), 5_000);
+
+    unit.state.power = false;
+    await advanceTime(5_000);
+
+    expect(onContact.mock.lastCall).toMatchObject([{ status: { power: false } }, false]);
+  });
 });

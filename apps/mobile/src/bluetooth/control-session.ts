@@ -148,6 +148,8 @@ export class ControlSession {
     const status = await connection.readStatus();
     this.link = { connection, info };
     this.handleStatus(connection, status);
+    // This status has settled any power command whose reply was lost with the previous link.
+    this.commandedPower = null;
     await connection.waitUntilClosed();
     if (this.link?.connection !== connection) return;
     this.link = null;

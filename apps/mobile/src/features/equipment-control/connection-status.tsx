@@ -33,7 +33,7 @@ function useGuidance({ phase, serial, onReconnect }: DisconnectedProps): Guidanc
   const action = { label: 'Reconnect', onPress: onReconnect };
   const guidanceByPhase: Record<DisconnectedPhase, Guidance> = {
     ...useProblemGuidance(),
-    connecting: { title: `Connecting to ${serial}`, message: 'Stay within a room of the unit.' },
+    connecting: { title: `Connecting to ${serial}`, message: 'Stay close to the unit.' },
     out_of_range: {
       title: `${serial} is out of range`,
       message: 'Move closer. Check that it is plugged in and that no other phone is using it.',

@@ -15,7 +15,7 @@ function DiagnosticsSummary({ results }: { results: DiagnosticResult[] }): React
   return (
     <Notice
       tone="danger"
-      message={`${failedCount} of ${formatCount(results.length, 'check')} failed. Fix it or swap the unit before you leave.`}
+      message={`${failedCount} of ${formatCount(results.length, 'check')} failed. Fix or swap the unit.`}
     />
   );
 }

@@ -1,11 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { launchBesideDehumidifier } from '../../../../../test/support/equipment-control';
+import {
+  launchBesideDehumidifier,
+  NO_ACTIVITY,
+  trackBluetoothActivity,
+} from '../../../../../test/support/equipment-control';
 import { goBack, navigate, press, setSwitch } from '../../../../../test/support/interactions';
 import { server } from '../../../../../test/support/server-process';
-import { trackTimers } from '../../../../../test/support/track-timers';
-
-const BLUETOOTH_FILES = /src\/bluetooth\/|features\/equipment-|dev\/equipment\//;
-const NO_ACTIVITY = { isScanning: false, connectionCount: 0, listenerCount: 0 };
 
 beforeAll(() => server.publishDemoFirmware());
 
@@ -179,7 +179,7 @@ describe('firmware', () => {
 });
 
 describe('leaving the screen', () => {
-  afterEach(() => jest.restoreAllMocks());
+  const getBluetoothActivity = trackBluetoothActivity();
 
   it.each([
     ['going back while connected', true, goBack],
@@ -188,14 +188,12 @@ describe('leaving the screen', () => {
   ])('leaves no scan, connection or timer after %s', async (_description, isInRange, leave) => {
     const { phone, unit, openControl } = await launchBesideDehumidifier();
     unit.radio.isInRange = isInRange;
-    const pendingTimers = trackTimers(BLUETOOTH_FILES);
     await openControl();
     await screen.findByText(isInRange ? 'Connected' : 'Connecting');
-    await waitFor(() => expect(pendingTimers.size).toBeGreaterThan(0));
+    await waitFor(() => expect(getBluetoothActivity(phone).timerCount).toBeGreaterThan(0));
 
     await leave();
 
-    await waitFor(() => expect(phone.bluetooth.getActivity()).toEqual(NO_ACTIVITY));
-    expect(pendingTimers.size).toBe(0);
+    await waitFor(() => expect(getBluetoothActivity(phone)).toEqual(NO_ACTIVITY));
   });
 });

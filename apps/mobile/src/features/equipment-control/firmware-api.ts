@@ -1,8 +1,8 @@
 import type { FirmwareListResponse, FirmwareRelease } from '@drying/protocol/firmware';
 import type { ApiClient } from '../../api/api-client';
-import type { FilePath, Files } from '../../platform/files';
 
-const INACTIVITY_TIMEOUT_MS = 20_000;
+/** Allows the largest image at 200 kbit/s. */
+const DOWNLOAD_TIMEOUT_MS = 180_000;
 
 export async function listFirmwareReleases(
   api: ApiClient,
@@ -13,23 +13,13 @@ export async function listFirmwareReleases(
   return releases;
 }
 
-export async function downloadFirmwareImage(
-  { api, files }: { api: ApiClient; files: Files },
+export function downloadFirmwareImage(
+  api: ApiClient,
   releaseId: string,
   signal: AbortSignal,
 ): Promise<Uint8Array> {
-  const path: FilePath = `cache/firmware/${releaseId}.bin`;
-  const { status } = await files.download({
-    url: api.getUrl(`/firmware/${releaseId}/file`),
-    token: api.getToken(),
-    inactivityTimeoutMs: INACTIVITY_TIMEOUT_MS,
-    path,
-    signal,
-  });
-  if (status !== 200) throw new Error(`firmware ${releaseId} answered with status ${status}`);
-  try {
-    return await files.readBytes(path);
-  } finally {
-    await files.delete(path);
-  }
+  return api.request(
+    { method: 'GET', path: `/firmware/${releaseId}/file`, timeoutMs: DOWNLOAD_TIMEOUT_MS, signal },
+    async (response) => new Uint8Array(await response.arrayBuffer()),
+  );
 }

@@ -73,7 +73,11 @@ export function FirmwareCard({
   const { state, install } = useFirmwareInstall(controlSession);
   const update = releases && findFirmwareUpdate(releases, installedVersion);
 
-  if (state.status === 'installed') {
+  if (state.status === 'downloading' || state.status === 'transferring') {
+    return <InstallProgress version={update?.version ?? installedVersion} progress={state} />;
+  }
+  // A unit that restarts and still reports its old version is offered the update again.
+  if (state.status === 'installed' && (!update || !isConnected)) {
     return (
       <ListGroup>
         <ListRow icon={CircleCheck} tone="success" title={`Firmware ${state.version} installed`} />
@@ -91,9 +95,6 @@ export function FirmwareCard({
         />
       </ListGroup>
     );
-  }
-  if (state.status === 'downloading' || state.status === 'transferring') {
-    return <InstallProgress version={update.version} progress={state} />;
   }
   return (
     <ListGroup>

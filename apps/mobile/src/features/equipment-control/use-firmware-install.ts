@@ -40,7 +40,7 @@ function useInstallGuard(isInstalling: boolean): void {
 /** Keeps the screen awake during the install, and asks before the user leaves it. */
 export function useFirmwareInstall(controlSession: ControlSession): FirmwareInstall {
   const { api } = useSession();
-  const { battery, digest, files, keepAwake } = useServices();
+  const { battery, digest, keepAwake } = useServices();
   const [state, setState] = useState<FirmwareInstallState>({ status: 'idle' });
   const downloadController = useRef<AbortController>(null);
   useEffect(() => () => downloadController.current?.abort(), []);
@@ -56,15 +56,15 @@ export function useFirmwareInstall(controlSession: ControlSession): FirmwareInst
         release,
         connection,
         getBatteryPercent: () => battery.getLevelPercent(),
-        downloadImage: () => downloadFirmwareImage({ api, files }, release.id, signal),
+        downloadImage: () => downloadFirmwareImage(api, release.id, signal),
         calculateSha256: (bytes) => digest.calculateSha256(bytes),
         onProgress: setState,
       });
+      await controlSession.refreshStatus();
     } finally {
       setState(finalState);
       await keepAwake.deactivate(KEEP_AWAKE_TAG);
     }
-    await controlSession.refreshStatus();
   });
   useInstallGuard(isRunning);
 
