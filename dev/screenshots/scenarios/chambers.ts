@@ -64,6 +64,16 @@ export const scenarios: Scenario[] = [
       await open(`/jobs/${maple.id}/chambers/${maple.getChamberId('Basement')}/edit`);
       await waitForText('Chamber name');
       await capture('edit-chamber');
+      await open(`/jobs/${maple.id}/rooms/${maple.getRoomId('Rec room')}/edit`);
+      await waitForText('Delete room');
+      await capture('edit-room');
+      await open(`/jobs/${maple.id}/chambers/${maple.getChamberId('Main floor')}`);
+      await waitForText('Pick up 6 units.');
+      await capture('dry-chamber');
+      await open(`/jobs/${maple.id}/chambers/new`);
+      await press('Add chamber');
+      await waitForText('Chamber name must not be empty.');
+      await capture('invalid-chamber');
       await open(`/jobs/${cedar.id}`);
       await press(/has stalled/);
       await waitForText('What to do next');

@@ -1,6 +1,6 @@
 import { calculateCircuitLoad } from '@drying/domain/circuit-load';
 import { isBillableType } from '@drying/domain/equipment';
-import { formatWeekdayTime } from '@drying/domain/formatting';
+import { formatShortDateTime } from '@drying/domain/formatting';
 import { getCategoryAdvice } from '@drying/domain/safety-advice';
 import type { JobRecords } from '@drying/protocol/tables';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
@@ -34,7 +34,7 @@ function ConditionsCard({ records, summary }: ChamberOverviewProps): ReactElemen
       <Row wraps justify="space-between">
         <Text variant="captionStrong" color="muted">
           {affectedAir
-            ? `Affected air · ${formatWeekdayTime(affectedAir.measured_at, records.job.time_zone)}`
+            ? `Affected air · ${formatShortDateTime(affectedAir.measured_at, records.job.time_zone)}`
             : 'No air reading yet'}
         </Text>
         <DryBadge progress={progress} />

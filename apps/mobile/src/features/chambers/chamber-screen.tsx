@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Ruler from 'lucide-react-native/icons/ruler';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useNow } from '../../session/use-now';
 import { Button, IconButton } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
@@ -14,6 +15,7 @@ import { OfflineBadge } from '../../ui/offline-badge';
 import { LIST_CONTENT_STYLE, Screen, ScreenFooter } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { SyncRefreshControl } from '../../ui/sync-refresh-control';
+import { useIsLargeText } from '../../ui/text-scale';
 import { SPACING } from '../../ui/theme';
 import { PointRow } from '../points/point-row';
 import { RoomFooter, RoomHeader } from '../rooms/room-rows';
@@ -29,19 +31,20 @@ function ChamberFooter({ summary: { chamber, rooms } }: { summary: ChamberSummar
   const openForm = (path: string) => (): void =>
     router.push(`/jobs/${chamber.job_id}/${path}?chamberId=${chamber.id}`);
   const hasRooms = rooms.length > 0;
+  const icon = useIsLargeText() ? undefined : Plus;
   return (
     <ScreenFooter>
       <Row align="stretch">
         <Button
           variant={hasRooms ? 'tinted' : 'primary'}
-          icon={Plus}
+          icon={icon}
           label="Add room"
           onPress={openForm('rooms/new')}
           style={styles.footerButton}
         />
         <Button
           variant={hasRooms ? 'primary' : 'tinted'}
-          icon={Plus}
+          icon={icon}
           label="Add point"
           onPress={openForm('points/new')}
           style={styles.footerButton}
@@ -53,6 +56,7 @@ function ChamberFooter({ summary: { chamber, rooms } }: { summary: ChamberSummar
 
 function ChamberDetail({ records, chamber }: ChamberProps): ReactElement {
   const now = useNow();
+  const { bottom } = useSafeAreaInsets();
   const summary = useMemo(() => summarizeChamber(records, chamber, now), [records, chamber, now]);
   const items = useMemo(() => listChamberItems(summary), [summary]);
   const [isTitleScrolledOut, setIsTitleScrolledOut] = useState(false);
@@ -113,7 +117,7 @@ function ChamberDetail({ records, chamber }: ChamberProps): ReactElement {
         onScroll={({ nativeEvent }) =>
           setIsTitleScrolledOut(nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET)
         }
-        contentContainerStyle={LIST_CONTENT_STYLE}
+        contentContainerStyle={{ ...LIST_CONTENT_STYLE, paddingBottom: bottom + SPACING.lg }}
       />
       {records.job.completed_at === null && <ChamberFooter summary={summary} />}
     </Screen>

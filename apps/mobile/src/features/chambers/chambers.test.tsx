@@ -50,6 +50,19 @@ describe('the Chambers tab', () => {
     await expectText(/^Point 8, West wall, has stalled: 88 to 86 .* more\)$/);
   });
 
+  it.each([
+    ['2026-10-05T16:00:00-05:00', ['0 of 6 dry', '0 of 8 dry']],
+    [AFTER_SECOND_VISIT, ['0 of 6 dry', '0 of 8 dry']],
+    [AFTER_THIRD_VISIT, ['2 of 6 dry', 'Dry']],
+    ['2026-10-08T11:00:00-05:00', ['Dry', 'Dry']],
+  ])("lists the reference job's dry counts at %s, wet chambers first", async (asOf, expected) => {
+    await launchReferenceJob(asOf);
+
+    const badges = await screen.findAllByText(/^(\d+ of \d+ dry|Dry)$/);
+
+    expect(badges.map((badge) => badge.props.children)).toEqual(expected);
+  });
+
   it('offers the pickup of a dry chamber', async () => {
     await launchReferenceJob(AFTER_THIRD_VISIT);
 

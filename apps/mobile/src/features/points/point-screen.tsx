@@ -9,6 +9,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSession } from '../../session/hooks';
 import { Badge } from '../../ui/badge';
 import { Button, IconButton } from '../../ui/button';
@@ -117,6 +118,7 @@ function PointActions({
 }
 
 function PointDetail({ records, point }: PointProps): ReactElement {
+  const { bottom } = useSafeAreaInsets();
   const chamberProgress = useMemo(
     () => getJobProgress(records).chambers.find(({ chamberId }) => chamberId === point.chamber_id),
     [records, point],
@@ -147,7 +149,7 @@ function PointDetail({ records, point }: PointProps): ReactElement {
           <PointOverview records={records} progress={progress} category={category} />
         }
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={LIST_CONTENT_STYLE}
+        contentContainerStyle={{ ...LIST_CONTENT_STYLE, paddingBottom: bottom + SPACING.lg }}
       />
       {records.job.completed_at === null && (
         <PointActions records={records} point={point} category={category} />
