@@ -59,6 +59,8 @@ export interface EquipmentComparison {
 
 type Capacity = Pick<UnitRating, 'technology' | 'capacity_ppd' | 'capacity_cfm'>;
 
+export type RatedPlacement = Capacity & Pick<Placement, 'equipment_type'>;
+
 export function getQuickRecommendation(
   rooms: readonly WorksheetRoom[],
   lossClass: number,
@@ -182,7 +184,7 @@ export interface UnitSelection<Unit> {
 export function selectUnits<Unit extends Capacity & { type: EquipmentType }>(
   recommendation: Recommendation,
   availableUnits: readonly Unit[],
-  openPlacements: readonly Placement[] = [],
+  openPlacements: readonly RatedPlacement[] = [],
 ): UnitSelection<Unit> {
   const placedCoverage = sumBy(
     openPlacements.filter((unit) => unit.equipment_type === 'dehumidifier'),
@@ -206,13 +208,13 @@ export function selectUnits<Unit extends Capacity & { type: EquipmentType }>(
 /** Compares a recommendation with placements that are open at one time. */
 export function comparePlacements(
   recommendation: Recommendation,
-  placements: readonly Placement[],
+  placements: readonly RatedPlacement[],
 ): EquipmentComparison {
   const dehumidifiers = placements.filter((unit) => unit.equipment_type === 'dehumidifier');
   const airMoverCount = placements.filter((unit) => unit.equipment_type === 'air_mover').length;
   const needed = selectDehumidifiers(dehumidifiers, recommendation);
   const isEveryUnitRated = dehumidifiers.every((unit) => getRatedCapacity(unit) !== null);
-  const sumCapacity = (units: Placement[]): number =>
+  const sumCapacity = (units: RatedPlacement[]): number =>
     sumBy(units, (unit) => getRatedCapacity(unit) ?? 0);
   return {
     recommendation,

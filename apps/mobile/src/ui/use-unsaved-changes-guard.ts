@@ -4,6 +4,9 @@ import { useRef } from 'react';
 import { useServices } from '../platform/services-context';
 import { navigateBack } from './navigate-back';
 
+/** The Android back button dispatches the first, and the iOS swipe the second. */
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
 /** Returns a function that asks whether typed changes may be lost. */
 export function useConfirmDiscard(): () => Promise<boolean> {
   const { dialogs } = useServices();
@@ -19,15 +22,21 @@ export function useConfirmDiscard(): () => Promise<boolean> {
 
 /**
  * Asks before Back, a swipe or the Android back button leaves a changed form. Returns a function
- * that leaves without asking, to call after a save; by default it navigates back.
+ * that leaves without asking, to call after a save; by default it navigates back. On a later step
+ * of a form, pass `showPreviousStep`, and going back calls it instead.
  */
-export function useUnsavedChangesGuard(hasChanges: boolean): (navigate?: () => void) => void {
+export function useUnsavedChangesGuard(
+  hasChanges: boolean,
+  showPreviousStep?: () => void,
+): (navigate?: () => void) => void {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   const isSaved = useRef(false);
 
-  usePreventRemove(hasChanges, async ({ data }) => {
-    if (isSaved.current || (await confirmDiscard())) navigation.dispatch(data.action);
+  usePreventRemove(hasChanges || showPreviousStep !== undefined, async ({ data: { action } }) => {
+    if (isSaved.current) navigation.dispatch(action);
+    else if (showPreviousStep && BACK_ACTION_TYPES.includes(action.type)) showPreviousStep();
+    else if (await confirmDiscard()) navigation.dispatch(action);
   });
 
   return (navigate = navigateBack) => {

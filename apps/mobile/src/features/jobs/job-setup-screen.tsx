@@ -8,8 +8,7 @@ import { useServices } from '../../platform/services-context';
 import { useSession } from '../../session/hooks';
 import { Button } from '../../ui/button';
 import { Screen, ScreenContent, ScreenFooter } from '../../ui/screen';
-import { ScreenHeader } from '../../ui/screen-header';
-import { Text } from '../../ui/text';
+import { StepHeader } from '../../ui/step-header';
 import { useAction } from '../../ui/use-action';
 import { useUnsavedChangesGuard } from '../../ui/use-unsaved-changes-guard';
 import { JobEquipmentStep } from '../placements/job-equipment-step';
@@ -25,7 +24,8 @@ export function JobSetupScreen(): ReactElement {
   const timeZone = useServices().clock.getTimeZone();
   const today = getLocalDate(session.clock.getTimestamp(), timeZone);
   const [ids] = useState(() => ({ jobId: session.createId(), chamberId: session.createId() }));
-  // Set once step 1 is valid, and null while step 1 shows.
+  const [step, setStep] = useState<'details' | 'equipment'>('details');
+  // The values that step 1 last passed on. Null until it is first valid.
   const [details, setDetails] = useState<JobFormValues | null>(null);
   const { control, formState, handleSubmit } = useForm<JobFormValues>({
     resolver: zodResolver(jobFormSchema),
@@ -40,36 +40,44 @@ export function JobSetupScreen(): ReactElement {
       billing_rule: session.company.billing_rule,
     },
   });
-  const leaveAfterSave = useUnsavedChangesGuard(formState.isDirty);
+  const showDetails = (): void => setStep('details');
+  const leaveAfterSave = useUnsavedChangesGuard(
+    formState.isDirty,
+    step === 'equipment' ? showDetails : undefined,
+  );
   const create = useAction(async (values: JobFormValues, equipmentChanges: Change[]) => {
     await createJob(session, ids, values, equipmentChanges);
     leaveAfterSave(() => router.replace(`/jobs/${ids.jobId}`));
   });
 
-  if (details) {
-    return (
-      <JobEquipmentStep
-        {...ids}
-        category={details.category}
-        isSaving={create.isRunning}
-        onBack={() => setDetails(null)}
-        onCreate={(equipmentChanges) => create.run(details, equipmentChanges)}
-      />
-    );
-  }
+  const showEquipment = handleSubmit((values) => {
+    setDetails(values);
+    setStep('equipment');
+  });
+
   return (
-    <Screen>
-      <ScreenHeader title="New job">
-        <Text variant="caption" color="muted" maxScale={1.3}>
-          Step 1 of 2
-        </Text>
-      </ScreenHeader>
-      <ScreenContent>
-        <JobFormFields control={control} />
-      </ScreenContent>
-      <ScreenFooter>
-        <Button label="Next: equipment" onPress={handleSubmit(setDetails)} />
-      </ScreenFooter>
-    </Screen>
+    <>
+      {step === 'details' && (
+        <Screen>
+          <StepHeader title="New job" stepNumber={1} />
+          <ScreenContent>
+            <JobFormFields control={control} />
+          </ScreenContent>
+          <ScreenFooter>
+            <Button label="Next: equipment" onPress={showEquipment} />
+          </ScreenFooter>
+        </Screen>
+      )}
+      {details && (
+        <JobEquipmentStep
+          {...ids}
+          category={details.category}
+          isVisible={step === 'equipment'}
+          isSaving={create.isRunning}
+          onBack={showDetails}
+          onCreate={(equipmentChanges) => create.run(details, equipmentChanges)}
+        />
+      )}
+    </>
   );
 }

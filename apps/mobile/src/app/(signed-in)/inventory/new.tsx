@@ -1,0 +1,1 @@
+export { NewUnitsScreen as default } from '../../../features/inventory/new-units-screen';

@@ -1,0 +1,1 @@
+export { MoveEquipmentScreen as default } from '../../../../features/placements/move-equipment-screen';

@@ -1,0 +1,1 @@
+export { PlaceEquipmentScreen as default } from '../../../../features/placements/place-equipment-screen';

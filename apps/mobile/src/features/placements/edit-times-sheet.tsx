@@ -1,0 +1,114 @@
+import { TABLES, type Row } from '@drying/protocol/tables';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { useSession } from '../../session/hooks';
+import { Button } from '../../ui/button';
+import { FormDateField, FormTextField } from '../../ui/form-fields';
+import { Notice } from '../../ui/notice';
+import { Sheet } from '../../ui/sheet';
+import { SuggestionChips } from '../../ui/suggestion-chips';
+import { showToast } from '../../ui/toast';
+import { useInlineAction } from '../../ui/use-action';
+import { useConfirmDiscard } from '../../ui/use-unsaved-changes-guard';
+import type { TimeEdit } from './placement-changes';
+import { editPlacementTimes } from './placement-repository';
+import { getPlacementTimeError } from './placement-time-error';
+
+const COMMON_REASONS = ['Entered late', 'Typing mistake', 'Still on site'];
+
+function createTimeEditSchema(
+  placement: Row<'placements'>,
+  timeZone: string,
+  getNow: () => string,
+): z.ZodType<TimeEdit, TimeEdit> {
+  const { placed_at, removed_at, reason } = TABLES.placement_edits.fields;
+  return z
+    .object({ placed_at, removed_at: removed_at.unwrap(), reason })
+    .superRefine((edit, context) => {
+      const isUnchanged =
+        edit.placed_at === placement.placed_at && edit.removed_at === placement.removed_at;
+      const messagesByField = {
+        placed_at: isUnchanged
+          ? 'Change one of the times.'
+          : getPlacementTimeError(edit.placed_at, [], getNow(), timeZone),
+        removed_at:
+          edit.removed_at && getPlacementTimeError(edit.removed_at, [edit], getNow(), timeZone),
+      };
+      for (const [field, message] of Object.entries(messagesByField)) {
+        if (message) context.addIssue({ code: 'custom', path: [field], message });
+      }
+    });
+}
+
+interface EditTimesSheetProps {
+  placement: Row<'placements'>;
+  timeZone: string;
+  onClose: () => void;
+}
+
+export function EditTimesSheet({
+  placement,
+  timeZone,
+  onClose,
+}: EditTimesSheetProps): ReactElement {
+  const session = useSession();
+  const confirmDiscard = useConfirmDiscard();
+  const { control, formState, handleSubmit, setValue } = useForm({
+    resolver: zodResolver(
+      createTimeEditSchema(placement, timeZone, () => session.clock.getTimestamp()),
+    ),
+    defaultValues: { placed_at: placement.placed_at, removed_at: placement.removed_at, reason: '' },
+  });
+  const { isDirty } = formState;
+  const reason = useWatch({ control, name: 'reason' });
+  const save = useInlineAction(async (edit: TimeEdit) => {
+    await editPlacementTimes(session, placement, edit);
+    onClose();
+    showToast('success', 'Times saved');
+  });
+
+  async function close(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
+
+  return (
+    <Sheet
+      title="Edit times"
+      onClose={() => void close()}
+      footer={
+        <Button label="Save times" isBusy={save.isRunning} onPress={handleSubmit(save.run)} />
+      }
+    >
+      <FormDateField
+        control={control}
+        name="placed_at"
+        label="Placed"
+        mode="datetime"
+        timeZone={timeZone}
+      />
+      <FormDateField
+        control={control}
+        name="removed_at"
+        label="Picked up"
+        mode="datetime"
+        timeZone={timeZone}
+        isOptional
+      />
+      <FormTextField
+        control={control}
+        name="reason"
+        label="Reason"
+        hint="The report prints the original times, your name and this reason."
+      />
+      <SuggestionChips
+        label="Common reasons"
+        suggestions={COMMON_REASONS}
+        value={reason}
+        onChange={(text) => setValue('reason', text, { shouldValidate: formState.isSubmitted })}
+      />
+      {save.errorMessage && <Notice tone="danger" message={save.errorMessage} />}
+    </Sheet>
+  );
+}

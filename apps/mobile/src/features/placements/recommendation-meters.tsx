@@ -1,0 +1,78 @@
+import { formatNumber, formatRange } from '@drying/domain/formatting';
+import type { EquipmentComparison } from '@drying/domain/recommendations';
+import type { ReactElement } from 'react';
+import { FieldRow } from '../../ui/field-row';
+import { Column, Row } from '../../ui/layout';
+import { ProgressBar } from '../../ui/progress';
+import { Text } from '../../ui/text';
+
+interface MeterProps {
+  label: string;
+  value: number;
+  minimum: number;
+  /** The recommended amount as text. */
+  target: string;
+  status: { label: string; color: 'success' | 'warning' | 'muted' };
+}
+
+function Meter({ label, value, minimum, target, status }: MeterProps): ReactElement {
+  return (
+    <Column gap="xs">
+      <Row wraps justify="space-between" style={{ rowGap: 0 }}>
+        <Text variant="caption" color="muted">
+          {label}
+        </Text>
+        <Text variant="captionStrong" color={status.color}>
+          {status.label}
+        </Text>
+      </Row>
+      <Row align="baseline" gap="xs">
+        <Text variant="title">{formatNumber(value)}</Text>
+        <Text variant="caption" color="muted">{`of ${target}`}</Text>
+      </Row>
+      <ProgressBar label={label} color={status.color} fraction={value / Math.max(1, minimum)} />
+    </Column>
+  );
+}
+
+function getStatus(shortage: string | null, surplusCount: number): MeterProps['status'] {
+  if (shortage !== null) return { label: shortage, color: 'warning' };
+  if (surplusCount > 0) return { label: `${surplusCount} extra`, color: 'muted' };
+  return { label: 'Met', color: 'success' };
+}
+
+/** A chamber's dehumidification and air movers against its recommendation. */
+export function RecommendationMeters({
+  comparison,
+}: {
+  comparison: EquipmentComparison;
+}): ReactElement {
+  const { recommendation, placedPintsPerDay, placedCfm, missingAirMoverCount } = comparison;
+  const { pintsPerDay, desiccantCfm, airMovers } = recommendation;
+  const capacity =
+    placedCfm > 0 && placedPintsPerDay === 0 && desiccantCfm !== null
+      ? { label: 'CFM', value: placedCfm, minimum: desiccantCfm }
+      : { label: 'Pints/day', value: placedPintsPerDay, minimum: pintsPerDay };
+  return (
+    <FieldRow>
+      <Meter
+        {...capacity}
+        target={formatNumber(capacity.minimum, 1)}
+        status={getStatus(
+          comparison.isCapacityShort ? 'Short' : null,
+          comparison.surplusDehumidifierCount,
+        )}
+      />
+      <Meter
+        label="Air movers"
+        value={comparison.airMoverCount}
+        minimum={airMovers.min}
+        target={formatRange(airMovers)}
+        status={getStatus(
+          missingAirMoverCount > 0 ? `${missingAirMoverCount} short` : null,
+          comparison.surplusAirMoverCount,
+        )}
+      />
+    </FieldRow>
+  );
+}

@@ -1,0 +1,136 @@
+import type { Scenario, ScenarioContext } from '../scenario';
+
+async function scanLabel({ fill, page }: ScenarioContext, code: string): Promise<void> {
+  await fill('Simulated barcode', code);
+  await page.keyboard.press('Enter');
+}
+
+async function openEquipmentStep({ open, fill, press }: ScenarioContext): Promise<void> {
+  await open('/jobs/new');
+  await fill('Job name', 'Elm Street sump failure');
+  await press('Next: equipment');
+}
+
+async function openEquipmentTab(context: ScenarioContext, jobId: string): Promise<void> {
+  await context.open(`/jobs/${jobId}`);
+  await context.press('Equipment');
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'job-setup',
+    account: 'technician',
+    async run(context) {
+      const { press, fill, waitForText, capture } = context;
+      await openEquipmentStep(context);
+      await waitForText('Create job with 3 units');
+      await capture('setup-scanning');
+
+      await press('Scan a label');
+      await scanLabel(context, 'AS-303');
+      await waitForText('AS-303 added');
+      await capture('label-added');
+      await scanLabel(context, 'DH-2218');
+      await waitForText('Take it');
+      await capture('label-on-another-job');
+      await press(/^Done/);
+
+      await press('Pick from inventory');
+      await fill('Search units', 'dehu');
+      await press('DH-2252');
+      await capture('picker');
+      await press(/^Done/);
+
+      await press('Add untracked');
+      await press('Dehumidifier');
+      await fill('Quantity', '2.5');
+      await press('Add');
+      await waitForText(/whole number/);
+      await capture('untracked-invalid');
+      await fill('Quantity', '2');
+      await fill('Capacity', '130');
+      await press('Add');
+      await waitForText('Added 4');
+      await capture('setup-added');
+    },
+  },
+  {
+    name: 'denied',
+    account: 'technician',
+    async run(context) {
+      const { open, page, press, waitForText, capture } = context;
+      await open('/');
+      await page.evaluate(() => {
+        window.preview.bluetooth.isPermissionGranted = false;
+        window.preview.device.permissions.camera.status = 'denied';
+      });
+      await openEquipmentStep(context);
+      await waitForText('Bluetooth off — add equipment manually');
+      await capture('setup-denied');
+      await press('Scan a label');
+      await waitForText('Camera off');
+      await capture('camera-denied');
+    },
+  },
+  {
+    name: 'tab',
+    account: 'technician',
+    async run(context) {
+      const { demo, waitForText, capture } = context;
+      await openEquipmentTab(context, demo.jobs.maple.id);
+      await waitForText('Place units');
+      await capture('tab');
+      await openEquipmentTab(context, demo.jobs.harbor.id);
+      await waitForText('Off');
+      await capture('tab-unit-off');
+      await openEquipmentTab(context, demo.jobs.dodge.id);
+      await waitForText(/^Left the job/);
+      await capture('tab-closed');
+      await openEquipmentTab(context, demo.jobs.birchwood.id);
+      await waitForText('No equipment yet');
+      await capture('tab-empty');
+    },
+  },
+  {
+    name: 'place',
+    account: 'technician',
+    async run({ open, demo, press, waitForText, capture }) {
+      const { maple, dodge } = demo.jobs;
+      const query = `chamberId=${maple.getChamberId('Basement')}&pintsPerDay=300&airMoverCount=9`;
+      await open(`/jobs/${maple.id}/place-equipment?${query}`);
+      await waitForText('MS-0417');
+      await capture('place-suggested');
+      await press(/^Next with/);
+      await waitForText('TG-5521 reads');
+      await capture('place-confirm');
+      await press(/^Place \d+ units/);
+      await open(`/jobs/${dodge.id}/place-equipment`);
+      await waitForText('This job is closed');
+      await capture('place-closed-job');
+    },
+  },
+  {
+    name: 'placement',
+    account: 'technician',
+    async run({ open, demo, press, waitForText, capture }) {
+      const { maple } = demo.jobs;
+      await open(`/jobs/${maple.id}/placements/${maple.getPlacementId('DH-2231', 'Main floor')}`);
+      await waitForText('Days on job');
+      await capture('placement');
+      await press('Edit times');
+      await press('Save times');
+      await waitForText(/must not be empty/);
+      await capture('edit-times-invalid');
+      await press('Close');
+
+      const query = `chamberId=${maple.getChamberId('Main floor')}`;
+      await open(`/jobs/${maple.id}/move-equipment?${query}`);
+      await press('Basement');
+      await press('Select all');
+      await capture('move');
+      await open(`/jobs/${maple.id}/pick-up?${query}`);
+      await waitForText('Pickup time');
+      await capture('pickup');
+    },
+  },
+];
