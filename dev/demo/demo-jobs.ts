@@ -23,6 +23,7 @@ const maple: JobDescription = {
     adjuster_name: 'Renee Okafor',
     loss_date: '2026-10-04',
     loss_source: 'Washer drain hose',
+    electrical_checked_at: MAPLE_SETUP_TIME,
   },
   placements: [
     ...referenceJobToday.placements,

@@ -26,7 +26,7 @@ export function describeSingleChamberJob(notation: SingleChamberJob): JobDescrip
   }
 
   return {
-    job: { ...job, time_zone: DEMO_TIME_ZONE },
+    job: { ...job, time_zone: DEMO_TIME_ZONE, electrical_checked_at: placed_at ?? null },
     chambers: [chamber],
     dry_standards: REFERENCE_JOB.dry_standards.filter(({ material }) =>
       points.some(([, , pointMaterial]) => pointMaterial === material),

@@ -63,11 +63,13 @@ describe('the Chambers tab', () => {
     expect(badges.map((badge) => badge.props.children)).toEqual(expected);
   });
 
-  it('offers the pickup of a dry chamber', async () => {
+  it('opens the pickup of a dry chamber', async () => {
     await launchReferenceJob(AFTER_THIRD_VISIT);
-
     await expectText('All 6 points reached goal.');
-    expect(screen.getByRole('button', { name: 'Pick up units' })).toBeOnTheScreen();
+
+    await press('Pick up units');
+
+    await expectText('Pick up 6 units');
   });
 
   it('records the electrical check and drops its step', async () => {
@@ -289,6 +291,17 @@ describe('sizing', () => {
 
     await expectText('Enough dehumidifiers placed');
     await expectText('Add 1 air mover');
+  });
+
+  it('opens equipment selection with the suggested unit ticked', async () => {
+    const { admin, ids, chamberPath } = await createJob();
+    await saveRow(admin, 'rooms', ids);
+    await saveRow(admin, 'equipment', { serial: 'DH-3', smart: false, capacity_ppd: 70 });
+    await launchApp(admin, `${chamberPath}/sizing`);
+
+    await press('Accept and choose units');
+
+    expect(await screen.findByRole('checkbox', { name: /DH-3/ })).toBeChecked();
   });
 
   it('stores an accepted estimate on the chamber', async () => {
