@@ -38,8 +38,10 @@ export async function launchBesideDehumidifier(state: Partial<DehumidifierState>
   return { admin, phone, unit, jobId: job.job_id, openControl, connectUnit };
 }
 
+/** The native switch takes its state as `value` on iOS and as `on` on Android. */
 export function getSwitchValue(label: string): boolean {
-  return screen.getByLabelText(label).props.value;
+  const { value, on } = screen.getByLabelText(label).props;
+  return value ?? on;
 }
 
 /** Registers Jest hooks. The returned function reports what Bluetooth code still has running. */
