@@ -29,11 +29,6 @@ export const scenarios: Scenario[] = [
       await waitForText('GPP high in Front office');
       await capture('list');
 
-      await simulator.setFaults({ isUnitMoved: true });
-      await waitForText('Turn on notifications');
-      await capture('permission-offer');
-      await press('Turn on');
-
       await open(`/jobs/${demo.jobs.harbor.id}`);
       await waitForText('Site conditions');
       await capture('site-conditions');
@@ -43,6 +38,11 @@ export const scenarios: Scenario[] = [
       await press('Acknowledge all');
       await waitForText('Acknowledged');
       await capture('job-tab-earlier');
+
+      await simulator.setFaults({ isUnitMoved: true });
+      await waitForText('Turn on notifications');
+      await capture('permission-offer');
+      await press('Not now');
 
       await page.evaluate(() => {
         window.preview.device.permissions.notifications.status = 'denied';

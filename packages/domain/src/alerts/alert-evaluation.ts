@@ -22,10 +22,21 @@ export interface PastAlert {
 export interface AlertEvaluation {
   raisedAlerts: (AlertValues & { cleared_at: string | null })[];
   clearedAlertIds: string[];
+  /** Cleared range alerts whose condition returned before the next one may fire. */
+  reopenedAlertIds: string[];
+}
+
+function isRecent(alert: PastAlert, now: string): boolean {
+  return getHoursBetween(alert.created_at, now) < RANGE_REPEAT_HOURS;
+}
+
+/** Reopening an acknowledged alert would silence a new occurrence. */
+function canReopen(alert: PastAlert, now: string): boolean {
+  return isRecent(alert, now) && alert.cleared_at !== null && alert.acknowledged_at === null;
 }
 
 function blocksRangeAlert(alert: PastAlert, now: string): boolean {
-  if (getHoursBetween(alert.created_at, now) < RANGE_REPEAT_HOURS) return true;
+  if (isRecent(alert, now)) return true;
   return (
     alert.cleared_at === null &&
     alert.acknowledged_at !== null &&
@@ -49,7 +60,11 @@ export function evaluateAlertRules(
   now: string,
 ): AlertEvaluation {
   const pastAlertsByKey = groupBy(pastAlerts, (alert) => alert.occurrence_key);
-  const evaluation: AlertEvaluation = { raisedAlerts: [], clearedAlertIds: [] };
+  const evaluation: AlertEvaluation = {
+    raisedAlerts: [],
+    clearedAlertIds: [],
+    reopenedAlertIds: [],
+  };
   for (const [key, keyConditions] of groupBy(conditions, (condition) => condition.key)) {
     const keyAlerts = pastAlertsByKey.get(key) ?? [];
     const alert = keyConditions.find((condition) => condition.state === 'active')?.alert;
@@ -59,6 +74,11 @@ export function evaluateAlertRules(
     } else if (!isSuppressed(alert.type, keyAlerts, now)) {
       const cleared_at = MOMENTARY_TYPES.includes(alert.type) ? now : null;
       evaluation.raisedAlerts.push({ ...alert, cleared_at });
+    } else {
+      const reopenedAlerts = keyAlerts.filter(
+        (past) => isRangeAlertType(alert.type) && canReopen(past, now),
+      );
+      evaluation.reopenedAlertIds.push(...reopenedAlerts.map(({ id }) => id));
     }
   }
   return evaluation;

@@ -7,6 +7,9 @@ export type RangeAlertType = (typeof RANGE_ALERT_TYPES)[number];
 /** The types that only a gateway's reports can raise. */
 export const GATEWAY_ALERT_TYPES: readonly AlertType[] = ['location', ...RANGE_ALERT_TYPES];
 
+/** Drying suffers while one of these lasts. */
+export const URGENT_ALERT_TYPES: readonly AlertType[] = ['off', ...GATEWAY_ALERT_TYPES];
+
 export const ALERT_TYPE_LABELS: Record<AlertType, string> = {
   off: 'Unit turned off',
   location: 'Unit moved',

@@ -79,7 +79,7 @@ export function checkPower(
   const time = formatWeekdayTime(firstOffEvent.occurred_at, job.time_zone);
   return reportUnitActive('off', placedUnit, {
     title: `${unit.serial} turned off`,
-    message: `It reported off in ${chamber.name} on ${time}. Check its breaker and plug.`,
+    message: `Off in ${chamber.name} since ${time}. Check its breaker and plug.`,
   });
 }
 
@@ -142,7 +142,7 @@ export function checkPosition(
   if (distanceFt <= MOVE_LIMIT_FT) return [];
   return reportUnitActive('location', placedUnit, {
     title: `${placedUnit.unit.serial} moved`,
-    message: `It is ${formatDistance(distanceFt)} from its first position on this job.`,
+    message: `Seen ${formatDistance(distanceFt)} from its first position on this job.`,
   });
 }
 

@@ -1,3 +1,4 @@
+import { URGENT_ALERT_TYPES } from '@drying/domain/alerts/alert-rules';
 import type { DeliveredAlert } from '@drying/protocol/alerts';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
@@ -8,7 +9,6 @@ import { useServices } from '../../platform/services-context';
 import { useSession } from '../../session/hooks';
 import type { Session } from '../../session/session';
 import { createAlertNotification, getAlertFeed, startLiveUpdates } from './alert-feed';
-import { ALERT_STYLES } from './alert-styles';
 
 const PERMISSION_OFFERED_KEY = 'notification_permission_offered';
 
@@ -48,7 +48,7 @@ export function AlertDelivery(): null {
 
   useEffect(() => {
     const removeListener = getAlertFeed(session, services).addListener((alert) => {
-      if (!ALERT_STYLES[alert.type].isUrgent || !services.appState.isInForeground()) return;
+      if (!URGENT_ALERT_TYPES.includes(alert.type) || !services.appState.isInForeground()) return;
       removeListener();
       offerNotifications(session, services, alert).catch((error: unknown) =>
         console.warn('The notification permission could not be requested', error),

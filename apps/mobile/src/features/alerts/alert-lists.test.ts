@@ -51,6 +51,11 @@ describe('listActiveAlerts', () => {
     ]);
   });
 
+  it('puts an urgent alert above a newer one that can wait', () => {
+    const alerts = [createAlert(), createFilterAlert({ created_at: '2026-10-06T09:00:00Z' })];
+    expect(listAlerts({ alerts }).map(({ type }) => type)).toEqual(['gpp', 'filter']);
+  });
+
   it('hides the alerts of a job that was closed on this phone', () => {
     expect(listAlerts({ alerts: [createAlert()], openJobs: [] })).toEqual([]);
   });

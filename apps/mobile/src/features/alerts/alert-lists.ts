@@ -1,5 +1,6 @@
 /** Turns stored alerts into list entries, and adds the alerts that the phone can derive offline. */
 import type { AlertValues } from '@drying/domain/alerts/alert-conditions';
+import { URGENT_ALERT_TYPES } from '@drying/domain/alerts/alert-rules';
 import { checkMaintenance } from '@drying/domain/alerts/maintenance-conditions';
 import { compareStrings, groupBy, indexById } from '@drying/domain/collections';
 import type { Row } from '@drying/protocol/tables';
@@ -26,6 +27,11 @@ function compareNewestFirst(left: { created_at: string }, right: { created_at: s
   return compareStrings(right.created_at, left.created_at);
 }
 
+function compareUrgentFirst(left: AlertEntry, right: AlertEntry): number {
+  const getRank = ({ type }: AlertEntry): number => (URGENT_ALERT_TYPES.includes(type) ? 0 : 1);
+  return getRank(left) - getRank(right) || compareNewestFirst(left, right);
+}
+
 /** Newest first. */
 export function groupAlerts(alerts: readonly Row<'alert_events'>[]): AlertEntry[] {
   const groups = groupBy(
@@ -43,7 +49,7 @@ export function isAlertActive(alert: Row<'alert_events'>): boolean {
   return !alert.acknowledged && alert.cleared_at === null;
 }
 
-/** The alerts that wait for someone, newest first. Changes that have not synced are taken into account. */
+/** The alerts that wait for someone, urgent ones first. Unsynced changes are taken into account. */
 export function listActiveAlerts(sources: ActiveAlertSources): AlertEntry[] {
   const { alerts, equipment, openJobs, openPlacements, rules } = sources;
   const rulesByJobId = groupBy(rules, (rule) => rule.job_id);
@@ -80,5 +86,5 @@ export function listActiveAlerts(sources: ActiveAlertSources): AlertEntry[] {
       !endedKeys.has(alert.occurrence_key) &&
       (alert.job_id === null || jobsById.has(alert.job_id)),
   );
-  return [...groupAlerts(storedAlerts), ...derivedEntries].sort(compareNewestFirst);
+  return [...groupAlerts(storedAlerts), ...derivedEntries].sort(compareUrgentFirst);
 }

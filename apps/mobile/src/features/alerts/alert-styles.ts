@@ -12,22 +12,15 @@ import Thermometer from 'lucide-react-native/icons/thermometer';
 import type { IconSource } from '../../ui/icon';
 import type { Tone } from '../../ui/theme';
 
-interface AlertStyle {
-  icon: IconSource;
-  tone: Tone;
-  /** Drying suffers while the alert lasts. */
-  isUrgent: boolean;
-}
-
-export const ALERT_STYLES: Record<AlertType, AlertStyle> = {
-  off: { icon: Power, tone: 'danger', isUrgent: true },
-  location: { icon: MapPin, tone: 'danger', isUrgent: true },
-  temp: { icon: Thermometer, tone: 'danger', isUrgent: true },
-  rh: { icon: Droplet, tone: 'danger', isUrgent: true },
-  gpp: { icon: Droplets, tone: 'danger', isUrgent: true },
-  filter: { icon: AirVent, tone: 'warning', isUrgent: false },
-  battery: { icon: BatteryLow, tone: 'warning', isUrgent: false },
-  overdue: { icon: CalendarClock, tone: 'warning', isUrgent: false },
-  started: { icon: Play, tone: 'primary', isUrgent: false },
-  completed: { icon: CircleCheck, tone: 'success', isUrgent: false },
+export const ALERT_STYLES: Record<AlertType, { icon: IconSource; tone: Tone }> = {
+  off: { icon: Power, tone: 'danger' },
+  location: { icon: MapPin, tone: 'danger' },
+  temp: { icon: Thermometer, tone: 'danger' },
+  rh: { icon: Droplet, tone: 'danger' },
+  gpp: { icon: Droplets, tone: 'danger' },
+  filter: { icon: AirVent, tone: 'warning' },
+  battery: { icon: BatteryLow, tone: 'warning' },
+  overdue: { icon: CalendarClock, tone: 'warning' },
+  started: { icon: Play, tone: 'primary' },
+  completed: { icon: CircleCheck, tone: 'success' },
 };

@@ -29,7 +29,7 @@ import { useAction, useInlineAction } from '../../ui/use-action';
 import { MissingScreen } from '../jobs/job-loader';
 import { describeLastReport, GatewayStatusBadge } from './gateway-status';
 
-const TITLE = 'Gateway set-up';
+const TITLE = 'Gateway setup';
 
 const STEPS = [
   { title: 'Create a token', subtitle: 'It is the gateway’s password. You need a connection.' },

@@ -36,13 +36,22 @@ export function JobAlertsTab({ records }: { records: JobRecords }): ReactElement
     return { entry, job, now, onOpen, showsJobName: false };
   }
 
+  const showMoreButton = (
+    <Button
+      variant="plain"
+      label="Show more alerts"
+      onPress={() => setShownCount(shownCount + 5 * PAGE_SIZE)}
+    />
+  );
+
   return (
     <>
       {isOpen && <NotificationNotice />}
       {active.length > 0 && <ActiveAlertsHeader entries={active} />}
-      {active.map((entry) => (
+      {active.slice(0, shownCount).map((entry) => (
         <ActiveAlertCard key={entry.key} {...getAlertProps(entry)} />
       ))}
+      {active.length > shownCount && showMoreButton}
       {isOpen && (
         <ListGroup>
           <ListRow
@@ -60,13 +69,7 @@ export function JobAlertsTab({ records }: { records: JobRecords }): ReactElement
               <EarlierAlertRow key={entry.key} {...getAlertProps(entry)} />
             ))}
           </ListGroup>
-          {earlier.length > shownCount && (
-            <Button
-              variant="plain"
-              label="Show older alerts"
-              onPress={() => setShownCount(shownCount + 5 * PAGE_SIZE)}
-            />
-          )}
+          {earlier.length > shownCount && showMoreButton}
         </Section>
       )}
       {active.length === 0 && earlier.length === 0 && (

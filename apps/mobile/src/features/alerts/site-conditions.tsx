@@ -1,11 +1,10 @@
+import { formatRangeValue } from '@drying/domain/alerts/air-conditions';
 import {
-  ALERT_TYPE_LABELS,
   compareWithRange,
   getEffectiveAlertRule,
+  RANGE_ALERT_TYPES,
   type AlertRule,
-  type RangeAlertType,
 } from '@drying/domain/alerts/alert-rules';
-import { formatGpp, formatNumber } from '@drying/domain/formatting';
 import type { JobRecords } from '@drying/protocol/tables';
 import { router } from 'expo-router';
 import Router from 'lucide-react-native/icons/router';
@@ -13,48 +12,37 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCurrentUser } from '../../session/hooks';
 import { useNow } from '../../session/use-now';
-import { Column } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { ListGroup, ListRow } from '../../ui/list';
-import { Stat, StatRow } from '../../ui/stat';
 import { Text } from '../../ui/text';
 import { useIsLargeText } from '../../ui/text-scale';
 import { SPACING } from '../../ui/theme';
-import { formatRecentTime } from './alert-time';
 import { describeLastReport, GatewayStatusBadge } from './gateway-status';
 import { listLiveAir, listPlacedGateways, type ChamberAir } from './site-readings';
 
-interface ChamberAirRowProps extends ChamberAir {
-  rules: readonly AlertRule[];
-  timeLabel: string;
-}
-
-function ChamberAirRow({ chamber, reading, rules, timeLabel }: ChamberAirRowProps): ReactElement {
-  function renderStat(type: RangeAlertType, value: number, unit?: string): ReactElement {
-    const label = type === 'temp' ? 'Temp' : ALERT_TYPE_LABELS[type];
-    const side = compareWithRange(value, getEffectiveAlertRule(rules, type));
-    return (
-      <Stat
-        variant="title"
-        label={side === 'in_range' ? label : `${label} ${side}`}
-        color={side === 'in_range' ? undefined : 'danger'}
-        value={type === 'gpp' ? formatGpp(value) : formatNumber(value, 1)}
-        unit={unit}
-      />
-    );
-  }
-
+function ChamberAirRow({
+  chamber,
+  reading,
+  rules,
+}: ChamberAir & { rules: readonly AlertRule[] }): ReactElement {
+  const values = { temp: reading.temp_f, rh: reading.rh, gpp: reading.gpp };
   return (
-    <Column gap="xs" style={styles.air}>
-      <Text variant="captionStrong">
+    <Row accessible wraps justify="space-between" style={styles.air}>
+      <Text variant="note" color="muted">
         {chamber.name}
-        <Text variant="caption" color="muted">{` · ${timeLabel}`}</Text>
       </Text>
-      <StatRow>
-        {renderStat('temp', reading.temp_f, '°F')}
-        {renderStat('rh', reading.rh, '%')}
-        {renderStat('gpp', reading.gpp)}
-      </StatRow>
-    </Column>
+      <Row wraps gap="md" style={styles.values}>
+        {RANGE_ALERT_TYPES.map((type) => {
+          const side = compareWithRange(values[type], getEffectiveAlertRule(rules, type));
+          const text = formatRangeValue(type, values[type]);
+          return (
+            <Text key={type} variant="label" color={side === 'in_range' ? 'text' : 'danger'}>
+              {side === 'in_range' ? text : `${text} ${side}`}
+            </Text>
+          );
+        })}
+      </Row>
+    </Row>
   );
 }
 
@@ -84,17 +72,13 @@ export function SiteConditions({ records }: { records: JobRecords }): ReactEleme
         />
       ))}
       {liveAir.map((air) => (
-        <ChamberAirRow
-          key={air.chamber.id}
-          {...air}
-          rules={records.alert_rules}
-          timeLabel={formatRecentTime(air.reading.taken_at, timeZone, now)}
-        />
+        <ChamberAirRow key={air.chamber.id} {...air} rules={records.alert_rules} />
       ))}
     </ListGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  air: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  air: { rowGap: 2, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  values: { flexShrink: 1, rowGap: 2 },
 });

@@ -1,8 +1,9 @@
 /** What a job's gateways last reported. */
-import { isReportStale } from '@drying/domain/alerts/alert-conditions';
 import { findLatestAirReading } from '@drying/domain/air-readings';
+import { SILENCE_LIMIT_MINUTES } from '@drying/domain/alerts/unit-conditions';
 import { getCurrentReadings } from '@drying/domain/corrections';
 import { getOpenPlacements } from '@drying/domain/placements';
+import { addHours } from '@drying/domain/time';
 import type { JobRecords, Row } from '@drying/protocol/tables';
 
 export interface ChamberAir {
@@ -17,9 +18,8 @@ export function listPlacedGateways(records: JobRecords): Row<'equipment'>[] {
 
 /** Each chamber's latest affected air, if a gateway reported it recently enough to count as live. */
 export function listLiveAir(records: JobRecords, now: string): ChamberAir[] {
-  const recentReadings = records.readings.filter(
-    (reading) => !isReportStale(reading.taken_at, now),
-  );
+  const since = addHours(now, -SILENCE_LIMIT_MINUTES / 60);
+  const recentReadings = records.readings.filter((reading) => reading.taken_at >= since);
   const readings = getCurrentReadings(recentReadings, records.visits).filter(
     (reading) => !reading.on_site,
   );

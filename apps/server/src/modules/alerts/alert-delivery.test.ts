@@ -3,7 +3,7 @@ import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it, vi } 
 import WebSocket from 'ws';
 import { createUpsert, joinCompany, registerCompany } from '../../../../../test/support/api-client';
 import { createGatewaySite, HUMID_POINT } from '../../../../../test/support/gateway-site';
-import { saveRow } from '../../../../../test/support/job-operations';
+import { createUnitInsert, saveRow } from '../../../../../test/support/job-operations';
 import { startTestServer } from '../../../../../test/support/test-server';
 import { waitUntil } from '../../../../../test/support/wait-until';
 
@@ -66,6 +66,11 @@ describe('GET /alerts', () => {
   it('gives the latest cursor without any alert', async () => {
     const { cursor } = await getAlerts(0);
     expect(await getAlerts('latest')).toEqual({ alerts: [], cursor, has_more: false });
+  });
+
+  it('lowers a cursor that is ahead of a restored database', async () => {
+    const { cursor } = await getAlerts(0);
+    expect((await getAlerts(cursor + 1000)).cursor).toBe(cursor);
   });
 
   it("holds nothing of another company's", async () => {
@@ -172,6 +177,17 @@ describe('an alert email', () => {
     const email = await server.mailSink.waitForMessage(isAlertEmailTo(site.admin));
     expect(email.subject).toBe('GPP high in Main floor · Miller residence');
     expect(email.text).toContain('above the limit of 75 GPP');
+  });
+
+  it('covers all the alerts of an inventory import', async () => {
+    const units = Array.from({ length: 60 }, () =>
+      createUnitInsert(site.admin.company.id, { filter_hours: 300 }),
+    );
+    await site.admin.save(...units);
+    const email = await server.mailSink.waitForMessage(
+      ({ subject }) => subject === '60 new alerts',
+    );
+    expect(email.text).toContain('The app lists 10 more.');
   });
 
   it('goes neither to a member who turned emails off nor to a removed one', async () => {

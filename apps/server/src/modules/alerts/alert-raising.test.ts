@@ -1,5 +1,5 @@
 import { getDefaultAlertRule } from '@drying/domain/alerts/alert-rules';
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { createDelete } from '../../../../../test/support/api-client';
 import {
   createGatewaySite,
@@ -9,16 +9,12 @@ import {
   UNIT_SERIAL,
 } from '../../../../../test/support/gateway-site';
 import { saveRow } from '../../../../../test/support/job-operations';
-import { startTestServer } from '../../../../../test/support/test-server';
+import { useTestServer } from '../../../../../test/support/use-test-server';
 import { TASK_HANDLERS } from '../../tasks/task-list';
 
-let server;
+const server = await useTestServer({ mailer: { send: async () => {} } });
 let site;
 
-beforeAll(async () => {
-  server = await startTestServer({ mailer: { send: async () => {} } });
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   server.clock.set('2026-10-07T20:00:00.000Z');
   site = await createGatewaySite(server, server.clock.now);
@@ -98,6 +94,13 @@ describe('a range alert', () => {
   it('repeats after an hour and not before', async () => {
     for (const minutes of [0, 10, 45, 6]) await postAfter(minutes, HUMID_POINT);
     expect(await site.listAlerts('gpp')).toHaveLength(2);
+  });
+
+  it('is reopened, not repeated, when its condition returns within the hour', async () => {
+    await postAfter(0, HUMID_POINT);
+    await postAfter(10, NORMAL_POINT);
+    await postAfter(10, HUMID_POINT);
+    expect(await site.listAlerts('gpp')).toMatchObject([{ cleared_at: null }]);
   });
 
   it('is silenced by acknowledging it', async () => {

@@ -8,7 +8,7 @@ import { sql } from 'kysely';
 import { matchIds } from '../../database/company-repository';
 import type { CompanyTransaction } from '../../database/company-transaction';
 import { enqueueEmail } from '../../tasks/task-queue';
-import { createAlertEmail } from './alert-email';
+import { createAlertEmails } from './alert-email';
 import { findPastAlerts } from './alert-repository';
 
 async function enqueueAlertEmails(
@@ -22,11 +22,10 @@ async function enqueueAlertEmails(
   );
   const jobIds = alerts.flatMap((alert) => alert.job_id ?? []);
   const jobsById = indexById(await transaction.findRows('jobs', matchIds('id', jobIds)));
-  for (const alert of alerts) {
-    const job = alert.job_id === null ? undefined : jobsById.get(alert.job_id);
-    for (const { email } of users) {
-      await enqueueEmail(transaction.database, createAlertEmail(email, alert, job));
-    }
+  const items = alerts.map((alert) => ({ alert, job: jobsById.get(alert.job_id ?? '') }));
+  for (const content of createAlertEmails(items)) {
+    for (const { email } of users)
+      await enqueueEmail(transaction.database, { to: email, ...content });
   }
 }
 
@@ -48,6 +47,10 @@ export async function applyAlertConditions(
   );
   const evaluation = evaluateAlertRules(conditions, pastAlerts, transaction.now);
   await clearAlerts(transaction, evaluation.clearedAlertIds);
+  await transaction.update(
+    'alert_events',
+    evaluation.reopenedAlertIds.map((id) => ({ id, cleared_at: null })),
+  );
   const alerts = await transaction.insert(
     'alert_events',
     evaluation.raisedAlerts.map((alert) => ({ id: randomUUID(), ...alert })),

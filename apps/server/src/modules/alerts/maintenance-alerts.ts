@@ -7,16 +7,17 @@ import {
 import { createAlertRuleId } from '@drying/domain/identifiers';
 import { sql } from 'kysely';
 import { matchIds } from '../../database/company-repository';
-import type { CompanyTransaction } from '../../database/company-transaction';
+import type { CompanyTransaction, RowChange } from '../../database/company-transaction';
 import { findOpenSites, type Site } from './site-repository';
 
-const MAINTENANCE_FIELDS = [
-  'filter_hours',
-  'filter_hours_at_change',
-  'filter_reminder_hours',
-  'battery_pct',
-  'retired_at',
-] as const;
+/** Counters advance with every report, but seldom cross a threshold. */
+function hasCrossedThreshold({ previous, current }: RowChange<'equipment'>): boolean {
+  const conditions = checkMaintenance(current, null);
+  if (previous === null) return conditions.some(({ state }) => state === 'active');
+  const listStates = (items: AlertCondition[]): string =>
+    items.map(({ key, state }) => `${key} ${state}`).join();
+  return listStates(conditions) !== listStates(checkMaintenance(previous, null));
+}
 
 function listMovedUnitIds(transaction: CompanyTransaction): string[] {
   return transaction.getChanges('placements').flatMap(({ current }) => current.equipment_id ?? []);
@@ -34,9 +35,7 @@ async function listAffectedUnitIds(transaction: CompanyTransaction): Promise<str
   }
   const reportedUnitIds = transaction
     .getChanges('equipment')
-    .filter(({ previous, current }) =>
-      MAINTENANCE_FIELDS.some((field) => previous?.[field] !== current[field]),
-    )
+    .filter(hasCrossedThreshold)
     .map(({ current }) => current.id);
   const ruleJobIds = transaction.getChanges('alert_rules').map(({ current }) => current.job_id);
   const ruleSites = await findOpenSites(transaction, 'job_id', ruleJobIds);

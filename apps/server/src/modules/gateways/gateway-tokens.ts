@@ -6,7 +6,7 @@ import type { ServerContext } from '../../context';
 import { HttpError } from '../../http/http-error';
 import { runMemberTransaction, type Member } from '../accounts/authentication';
 
-const TOKEN_BYTE_COUNT = 24;
+const TOKEN_BYTE_COUNT = 16;
 const POST_INTERVAL_SECONDS = 60 / INGEST_POSTS_PER_MINUTE;
 const BURST_SECONDS = INGEST_BURST_POST_COUNT * POST_INTERVAL_SECONDS;
 
@@ -36,7 +36,8 @@ export function issueGatewayToken(
         `equipment ${gatewayId} must be a gateway that is not retired`,
       );
     }
-    const token = `gw_${randomBytes(TOKEN_BYTE_COUNT).toString('base64url')}`;
+    // Hexadecimal has no look-alike characters, and an admin may have to type the token.
+    const token = `gw_${randomBytes(TOKEN_BYTE_COUNT).toString('hex')}`;
     await sql`
       INSERT INTO gateway_tokens (company_id, gateway_id, token_hash, bucket_full_at)
       VALUES (${member.companyId}, ${gatewayId}, ${hashToken(token)}, ${transaction.now})
@@ -65,7 +66,8 @@ export async function authenticateGateway(
       SET bucket_full_at = greatest(bucket_full_at, ${now}) + make_interval(secs => ${POST_INTERVAL_SECONDS})
       FROM gateway g WHERE t.company_id = g.company_id AND t.gateway_id = g.id
         AND bucket_full_at <= ${now}::timestamptz + make_interval(secs => ${BURST_SECONDS - POST_INTERVAL_SECONDS})
-      RETURNING 1
+      -- A crash may forget the last counts, so this commit need not wait for the disk.
+      RETURNING set_config('synchronous_commit', 'off', true)
     )
     SELECT company_id AS "companyId", id, serial, EXISTS (SELECT FROM admitted) AS "isAdmitted"
     FROM gateway

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { createDelete, joinCompany, sendRequest } from '../../../../../test/support/api-client';
 import {
   createGatewaySite,
@@ -10,17 +10,14 @@ import {
 } from '../../../../../test/support/gateway-site';
 import { saveJob, saveRow } from '../../../../../test/support/job-operations';
 import { startTestServer } from '../../../../../test/support/test-server';
+import { useTestServer } from '../../../../../test/support/use-test-server';
 import { TASK_HANDLERS } from '../../tasks/task-list';
 
 const NOW = '2026-10-07T20:00:00.000Z';
 
-let server;
+const server = await useTestServer();
 let site;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   server.clock.set(NOW);
   site = await createGatewaySite(server, server.clock.now);

@@ -90,8 +90,9 @@ export async function updateAttributions(
   `.execute(database);
 }
 
-/** Their readings stay. */
+/** Their readings stay. Sightings expire with them. */
 export async function deleteExpiredSamples({ database, clock }: ServerContext): Promise<void> {
   const cutoff = addHours(clock.now().toISOString(), -RETENTION_DAYS * HOURS_PER_DAY);
   await sql`DELETE FROM gateway_samples WHERE received_at < ${cutoff}`.execute(database);
+  await sql`DELETE FROM gateway_sightings WHERE seen_at < ${cutoff}`.execute(database);
 }
