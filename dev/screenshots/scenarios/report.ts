@@ -1,6 +1,8 @@
 import { drawDemoLogo } from '../../demo/demo-logo';
 import type { Scenario } from '../scenario';
 
+const TOAST_DURATION_MS = 3000;
+
 export const scenarios: Scenario[] = [
   {
     name: 'report',
@@ -17,7 +19,8 @@ export const scenarios: Scenario[] = [
       await waitForText('Choose logo');
       await capture('no-logo');
       await pickLogo('Choose logo');
-      await waitForText('Replace');
+      await waitForText('Logo saved');
+      await page.waitForTimeout(TOAST_DURATION_MS);
 
       await page.evaluate(() => window.preview.connection.setOnline(false));
       await pickLogo('Replace logo');

@@ -141,6 +141,12 @@ describe("users' text", () => {
 });
 
 describe('readings', () => {
+  it('say that GPP assumes sea-level pressure', () => {
+    expect(renderText(createJobRecords({ readings: [createAirReading()] }))).toContain(
+      'at standard sea-level pressure',
+    );
+  });
+
   it('state their source, meter and author', () => {
     const readings = [createAirReading({ meter: 'Hygrometer 2' })];
 
@@ -219,6 +225,27 @@ describe('readings', () => {
     expect(renderText(records)).toMatch(/Drywall – – Voided \[a\].*\[a\] Reading of 40 voided/);
   });
 
+  it("give a moisture sensor's gateway readings one column per day", () => {
+    const records = createJobRecords({
+      moisture_points: [createRow('moisture_points', { id: MOISTURE_POINT_ID })],
+      moisture_readings: [0, 1, 24].map((hours) =>
+        createRow('moisture_readings', {
+          source: 'gateway',
+          taken_at: addHoursToStart(hours),
+          value: 40 - hours,
+        }),
+      ),
+    });
+
+    expect(renderText(records)).toContain(
+      'Oct 5 Remote Oct 6 Remote 1 · North wall, Drywall – – 39 16 ',
+    );
+  });
+
+  it('chart the point that was furthest from its goal before the last visit', () => {
+    expect(renderText(createReferenceJob())).toContain('Moisture at point 7 · North wall');
+  });
+
   it('print outside air on a job without chambers', () => {
     const readings = [createAirReading({ point: 'outside', chamber_id: null })];
 
@@ -288,6 +315,16 @@ describe('equipment', () => {
       'Basement Recommended (S500 worksheet) 76.8 pints/day 5 to 6 ' +
         'Placed Oct 5, 3:00 PM to Oct 7, 9:45 AM 130 pints/day, 1 unit 4 ' +
         'Placed Oct 7, 9:45 AM to Oct 8, 10:00 AM 130 pints/day, 1 unit 6',
+    );
+  });
+
+  it('leaves out the steps of setting up units one after another', () => {
+    const placements = [0, 0.1, 0.2].map((hours) =>
+      createRow('placements', { placed_at: addHoursToStart(hours) }),
+    );
+
+    expect(renderText(createJobRecords({ rooms: [createRow('rooms')], placements }))).toContain(
+      '19.2 pints/day 3 Placed since Oct 5, 3:12 PM None 3 Recommendations',
     );
   });
 

@@ -50,13 +50,14 @@ function Masthead({ log, images }: SectionProps): VNode {
         <p class="muted">
           {formatDateRange(log.period.firstDate, log.period.lastDate)} · {describeTimeZone(log)}
         </p>
+        <p class="muted">Prepared {formatDateTime(log.now, log.records.job.time_zone)}</p>
       </div>
     </header>
   );
 }
 
 export function ReportPage({ log, images }: SectionProps): VNode {
-  const { company, job } = log.records;
+  const { job } = log.records;
   const styles = [REPORT_STYLES, ...SECTION_STYLES, createPageStyles(getFooterText(log))];
   return (
     <HtmlPage title={`Drying report: ${job.name}`} styles={styles.join('')}>
@@ -67,16 +68,6 @@ export function ReportPage({ log, images }: SectionProps): VNode {
             <ReportSection log={log} images={images} />
           ))}
         </main>
-        <footer class="colophon">
-          <p>
-            GPP is grains of water per pound of dry air, at standard sea-level pressure. Grain
-            depression is affected GPP minus a dehumidifier's outlet GPP. Times are local to the
-            property.
-          </p>
-          <p>
-            Prepared by {company.name} on {formatDateTime(log.now, job.time_zone)}.
-          </p>
-        </footer>
       </div>
     </HtmlPage>
   );

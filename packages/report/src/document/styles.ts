@@ -48,10 +48,10 @@ export const REPORT_STYLES = `
 .company img { flex: none; max-width: 11rem; max-height: 3.6rem; }
 .company strong, h1 { font-size: 1.75rem; line-height: 1.2; letter-spacing: -0.025em; }
 .company .muted, .title p { font-size: 0.9rem; }
-.facts { display: grid; gap: 0.9rem 1.5rem; margin-top: 1.2rem; }
+.facts { display: grid; grid-template-columns: repeat(2, minmax(0, 1fr)); gap: 0.9rem 1.5rem; margin-top: 1.2rem; }
 dt { font-size: 0.9rem; color: var(--muted); }
 .facts dd { font-weight: 600; }
-.facts dd.muted { font-weight: 400; }
+.facts dd.muted { font-size: 0.9rem; font-weight: 400; }
 .stats { display: grid; grid-template-columns: 1.35fr 1fr; gap: 1rem; margin-top: 1.3rem; padding: 1.1rem 1.3rem; border-radius: 1.15rem; background: var(--background); break-inside: avoid; }
 .stats dd { color: var(--muted); }
 .stats strong { margin-right: 0.2rem; font-size: 2.1rem; line-height: 1.15; letter-spacing: -0.03em; color: var(--text); }
@@ -89,7 +89,8 @@ tbody th { font-weight: 400; }
 .number + .text { padding-left: 1.8rem; }
 td.number { font-variant-numeric: tabular-nums; }
 td.number sup { display: inline-block; width: 0; text-indent: 0.1em; }
-.group { break-after: avoid; }
+.group, .group + tr { break-after: avoid; }
+tr:has(+ .group) { break-before: avoid; }
 .group th { padding-top: 0.7rem; font-weight: 600; overflow-wrap: anywhere; }
 .dry { font-weight: 600; color: var(--success); }
 .check { width: 0.8em; height: 0.8em; margin-right: 0.25em; fill: none; stroke: currentColor; stroke-width: 1.8; }
@@ -97,16 +98,16 @@ td.number sup { display: inline-block; width: 0; text-indent: 0.1em; }
 .chart > svg { display: block; margin: 0.2rem 0; width: 100%; height: auto; }
 .legend { display: flex; flex-wrap: wrap; gap: 0.1rem 0.6rem; font-size: 0.8rem; color: var(--muted); }
 .legend svg { width: 2.2em; height: 1em; margin-right: 0.25em; vertical-align: -0.12em; }
-.colophon { margin-top: 2.2rem; padding-top: 0.7rem; border-top: 1px solid var(--border); font-size: 0.85rem; color: var(--muted); break-inside: avoid; }
 
 @media screen and (max-width: 699px) {
+  .facts > :first-child { grid-column: 1 / -1; }
   table { font-size: 0.93rem; }
   th, td { padding-right: 0.3rem; padding-left: 0.3rem; }
   thead th.number { white-space: normal; }
   .stacked { position: relative; display: grid; grid-template-columns: repeat(var(--cell-count), auto); min-width: min-content; }
   .stacked thead, .stacked tbody, .stacked tr { display: contents; }
   .stacked .text { min-width: 5.4rem; }
-  .stacked .time, .nowrap { white-space: normal; }
+  .stacked .time { white-space: normal; }
   .stacked tr > :first-child { position: sticky; left: 0; grid-column: 1 / -1; max-width: calc(100vw - 32px); padding-bottom: 0; border: 0; }
   .stacked tr > :nth-child(2) { padding-left: 0; }
   .stacked thead th { display: grid; align-content: end; }
@@ -117,7 +118,8 @@ td.number sup { display: inline-block; width: 0; text-indent: 0.1em; }
 }
 @media print, (min-width: 700px) {
   .title { text-align: right; }
-  .facts { grid-auto-flow: column; grid-auto-columns: minmax(0, 1fr); }
+  .stacked .number { min-width: 4.4rem; }
+  .facts { grid-template-columns: none; grid-auto-flow: column; grid-auto-columns: minmax(0, 1fr); }
   .stats { grid-template-columns: 1.3fr 1.2fr 1fr 1fr; }
   .grid { grid-template-columns: repeat(2, minmax(0, 1fr)); }
 }

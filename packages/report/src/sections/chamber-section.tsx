@@ -7,7 +7,7 @@ import { ChartFigure } from '../document/chart-figure';
 import { Grid, Section, type SectionProps } from '../document/layout';
 import type { ChamberLog, DryingLog } from '../drying-log';
 import { findSlowestPoint } from '../log/moisture-grid';
-import { AirTable } from './air-table';
+import { AirTables } from './air-tables';
 import { describePoint, MoistureTables } from './moisture-tables';
 
 interface ChamberProps {
@@ -21,9 +21,9 @@ function SlowestPointChart({ log, chamberLog }: ChamberProps): VNode | null {
   if (!chart) return null;
   return (
     <ChartFigure
-      title="Moisture at the slowest point"
+      title={`${chamberLog.chamber.name}, slowest point to dry`}
       chart={chart}
-      caption={`Point ${describePoint(progress.point)}`}
+      caption={`Moisture at point ${describePoint(progress.point)}`}
     />
   );
 }
@@ -41,17 +41,19 @@ function ChamberSection(props: ChamberProps): VNode {
       {chamber.notes !== '' && <p class="prose">{chamber.notes}</p>}
       {airSeries.length + points.length === 0 && <p class="muted">No readings have been taken.</p>}
       <Grid>
-        {airCharts && <ChartFigure title="Grains per pound" chart={airCharts.gpp} />}
+        {airCharts && (
+          <ChartFigure title={`${chamber.name}, grains per pound`} chart={airCharts.gpp} />
+        )}
         <SlowestPointChart {...props} />
-        {airCharts && <ChartFigure title="Temperature, °F" chart={airCharts.temp_f} />}
-        {airCharts && <ChartFigure title="Relative humidity, %" chart={airCharts.rh} />}
+        {airCharts && (
+          <ChartFigure title={`${chamber.name}, temperature in °F`} chart={airCharts.temp_f} />
+        )}
+        {airCharts && (
+          <ChartFigure title={`${chamber.name}, relative humidity in %`} chart={airCharts.rh} />
+        )}
       </Grid>
       <MoistureTables {...props} />
-      <Grid>
-        {airSeries.map((series) => (
-          <AirTable log={log} series={series} location={chamber.name} />
-        ))}
-      </Grid>
+      <AirTables log={log} airSeries={airSeries} location={chamber.name} />
     </Section>
   );
 }
@@ -65,11 +67,7 @@ export function ChamberSections({ log }: SectionProps): VNode {
       ))}
       {log.unassignedAirSeries.length > 0 && (
         <Section title="Air readings outside chambers">
-          <Grid>
-            {log.unassignedAirSeries.map((series) => (
-              <AirTable log={log} series={series} location="Property" />
-            ))}
-          </Grid>
+          <AirTables log={log} airSeries={log.unassignedAirSeries} location="Property" />
         </Section>
       )}
     </>

@@ -2,19 +2,21 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { getJobAsOf } from '../../../../../dev/demo/job-description';
 import { REFERENCE_EQUIPMENT, REFERENCE_JOB } from '../../../../../dev/demo/reference-job';
 import { seedEquipment, seedJob } from '../../../../../dev/demo/seed';
+import { FAKE_VIEWS } from '../../../../../test/support/fake-views';
 import { press } from '../../../../../test/support/interactions';
-import { createCompany, launchApp } from '../../../../../test/support/render-app';
+import { createCompany, createPhone } from '../../../../../test/support/render-app';
+import NativeChart from '../../platform/native/views/chart';
 
 const BEFORE_FIRST_VISIT = '2026-10-05T14:00:00-05:00';
 const AFTER_FIRST_VISIT = '2026-10-05T16:00:00-05:00';
 const AFTER_THIRD_VISIT = '2026-10-07T10:00:00-05:00';
 const CHART_WIDTH = 320;
 
-async function openGraphs(asOf = AFTER_THIRD_VISIT) {
+async function openGraphs(asOf = AFTER_THIRD_VISIT, views = FAKE_VIEWS) {
   const admin = await createCompany();
   await seedEquipment(admin, REFERENCE_EQUIPMENT);
   const job = await seedJob(admin, getJobAsOf(REFERENCE_JOB, asOf));
-  await launchApp(admin, `/jobs/${job.id}?tab=graphs`);
+  await createPhone({ views }).launch({ user: admin, path: `/jobs/${job.id}?tab=graphs` });
 }
 
 /** Jest has no layout pass, and a chart is drawn once it has a width. */
@@ -96,6 +98,15 @@ it('labels the dry date of each wet point as an estimate', async () => {
   await screen.findByText('Moisture points');
 
   expect(screen.getAllByText(/^Estimated dry (Thu|today)$/)).toHaveLength(4);
+});
+
+it("draws a point's days and dry goal with the phone's chart view", async () => {
+  await openGraphs(AFTER_THIRD_VISIT, { ...FAKE_VIEWS, Chart: NativeChart });
+
+  const chart = await layOutChart(/^Point 11 chart/);
+
+  const labels = chart.findAllByType('RNSVGTSpan').map(({ props }) => props.content);
+  expect(labels).toEqual(expect.arrayContaining(['Mon', 'Thu', 'Dry goal 14']));
 });
 
 it('explains a graph of one reading', async () => {

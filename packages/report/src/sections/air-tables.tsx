@@ -3,6 +3,7 @@ import { formatDewPoint, formatGpp, formatNumber } from '@drying/domain/formatti
 import type { AirPoint } from '@drying/domain/vocabulary';
 import type { VNode } from 'preact';
 import { DataTable } from '../document/data-table';
+import { Grid } from '../document/layout';
 import type { DryingLog } from '../drying-log';
 import type { AirReading, AirSeries } from '../log/air-series';
 import { selectPrintedReadings } from '../log/printed-readings';
@@ -45,9 +46,10 @@ interface AirTableProps {
   log: DryingLog;
   series: AirSeries;
   location: string;
+  isFirst: boolean;
 }
 
-export function AirTable({ log, series, location }: AirTableProps): VNode {
+function AirTable({ log, series, location, isFirst }: AirTableProps): VNode {
   const readings = selectPrintedReadings(series.entries, log.resolveDate);
   const footnotes = new ReadingFootnotes(log, readings);
   const columns = VALUE_COLUMNS.filter((column) =>
@@ -68,7 +70,24 @@ export function AirTable({ log, series, location }: AirTableProps): VNode {
         ...columns.map(({ label }) => ({ label, kind: 'number' as const })),
       ]}
       rows={rows}
-      notes={footnotes.listSourceAndNotes()}
+      notes={[
+        ...footnotes.listSourceAndNotes(),
+        isFirst && 'GPP is grains per pound, at standard sea-level pressure.',
+        series.point === 'outlet' && 'Depression is affected GPP minus outlet GPP.',
+      ]}
     />
+  );
+}
+
+export function AirTables({
+  airSeries,
+  ...props
+}: Pick<AirTableProps, 'log' | 'location'> & { airSeries: AirSeries[] }): VNode {
+  return (
+    <Grid>
+      {airSeries.map((series, index) => (
+        <AirTable {...props} series={series} isFirst={index === 0} />
+      ))}
+    </Grid>
   );
 }
