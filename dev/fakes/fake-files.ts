@@ -41,6 +41,7 @@ export function createFakeFiles(store: FileStore, sendRequest: typeof fetch): Fi
   return {
     getUri: store.getUri,
     exists: async (path) => store.get(path) !== undefined,
+    getByteCount: async (path) => getBytes(path).length,
     write: (path, content) =>
       store.set(
         path,

@@ -111,10 +111,10 @@ export function createFakeHardware(directory: string, serviceOverrides: Partial<
       pickFromLibrary: async ({ selectionLimit }) => takeImages(selectionLimit),
       // The bytes pass through unchanged.
       async downscale({ uri }, { format, maxSizePx }) {
-        const file = await writeToCache(
-          `${randomUUID()}.${format}`,
-          Buffer.from(uri.split(',')[1], 'base64'),
-        );
+        const bytes = uri.startsWith('file:///')
+          ? await files.readBytes(uri.replace('file:///', '') as FilePath)
+          : Buffer.from(uri.split(',')[1], 'base64');
+        const file = await writeToCache(`${randomUUID()}.${format}`, bytes);
         return { ...file, width: maxSizePx, height: maxSizePx };
       },
     },

@@ -4,8 +4,10 @@ import { registerAccountRoutes } from './modules/accounts/account-routes';
 import { registerAlertRoutes } from './modules/alerts/alert-routes';
 import { registerFirmwareRoutes } from './modules/firmware/firmware-routes';
 import { registerGatewayRoutes } from './modules/gateways/gateway-routes';
+import { registerGeocodingRoutes } from './modules/geocoding/geocoding-routes';
 import { registerHealthRoutes } from './modules/health/health-routes';
 import { registerLogoRoutes } from './modules/logo/logo-routes';
+import { registerPhotoRoutes } from './modules/photos/photo-routes';
 import { registerPublicLogRoutes } from './modules/share/public-log-routes';
 import { registerShareRoutes } from './modules/share/share-routes';
 import { registerSyncRoutes } from './modules/sync/sync-routes';
@@ -24,4 +26,6 @@ export const ROUTE_MODULES: RouteModule[] = [
   registerShareRoutes,
   registerPublicLogRoutes,
   registerLogoRoutes,
+  registerGeocodingRoutes,
+  registerPhotoRoutes,
 ];

@@ -22,6 +22,7 @@ export const ERROR_STATUS_CODES = {
   rate_limited: 429,
   internal_error: 500,
   service_unavailable: 503,
+  storage_full: 507,
 } as const;
 export type ErrorCode = keyof typeof ERROR_STATUS_CODES;
 

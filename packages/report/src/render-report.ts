@@ -10,8 +10,10 @@ const DOCTYPE = '<!doctype html>';
 /** Image sources: data URIs on the phone, URLs on the public page. */
 export interface ReportImages {
   logo: string | null;
-  /** By photo id. A photo without an entry is not shown. */
+  /** By photo id. A photo without an entry is marked as missing. */
   photos: ReadonlyMap<string, string>;
+  /** By photo id: what a click on the photo opens. */
+  fullSizePhotoUrls?: ReadonlyMap<string, string>;
 }
 
 export function renderReport(log: DryingLog, images: ReportImages): string {

@@ -13,7 +13,7 @@ export interface ApiClientOptions extends Pick<Services, 'serverUrl' | 'fetch'> 
 }
 
 interface RequestOptions {
-  method: 'GET' | 'POST' | 'PUT' | 'DELETE';
+  method: 'GET' | 'HEAD' | 'POST' | 'PUT' | 'DELETE';
   /** Starts with a slash, and may end in a query. */
   path: string;
   /** Covers the request and the whole response. */

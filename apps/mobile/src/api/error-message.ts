@@ -26,6 +26,7 @@ const MESSAGES_BY_CODE: Record<ErrorCode | SaveErrorCode, string> = {
   rate_limited: 'Too many attempts. Wait 15 minutes and try again.',
   internal_error: SERVER_ERROR_MESSAGE,
   service_unavailable: SERVER_ERROR_MESSAGE,
+  storage_full: 'The server is out of storage. Ask whoever runs it to free some space.',
   invalid_operation: 'This change could not be saved.',
   invalid_value: INVALID_VALUE_MESSAGE,
   append_only: 'This record cannot be changed once it is saved.',

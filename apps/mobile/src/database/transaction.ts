@@ -5,7 +5,8 @@ import { encodeRows, getColumns, getJobId, type AnyRow } from './row-codec';
 import { IN_JSON_LIST, replaceRecords } from './statements';
 
 /** A table whose changes listeners can observe. */
-export type ObservedTable = TableName | 'local_values' | 'sync_queue' | 'sync_scopes';
+export type ObservedTable =
+  TableName | 'local_values' | 'photo_files' | 'sync_queue' | 'sync_scopes';
 
 /** The user whose database this is. */
 export interface Author {

@@ -30,6 +30,7 @@ export interface Files {
   /** A URI for `<Image>`, valid until the app exits. Never persist it. */
   getUri(path: FilePath): string;
   exists(path: FilePath): Promise<boolean>;
+  getByteCount(path: FilePath): Promise<number>;
   /** A string is written as UTF-8. */
   write(path: FilePath, content: string | Uint8Array): Promise<void>;
   readBytes(path: FilePath): Promise<Uint8Array>;

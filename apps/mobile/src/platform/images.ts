@@ -4,6 +4,8 @@ import type { Permission } from './permission';
 /** A temporary original. Pass it to `downscale` to get a file of the app's own. */
 export interface PickedImage {
   uri: string;
+  /** A library photo's EXIF DateTimeOriginal, such as "2026:10:05 14:03:11", if it has one. */
+  exifTime?: string;
 }
 
 export interface DownscaleOptions {

@@ -1,6 +1,8 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { HttpError } from './http-error';
 
+const DISK_FULL_CODES = ['ENOSPC', 'EDQUOT'];
+
 function convertToHttpError(error: FastifyError, request: FastifyRequest): HttpError {
   if (error instanceof HttpError) return error;
   const { statusCode = 500 } = error;
@@ -17,6 +19,9 @@ function convertToHttpError(error: FastifyError, request: FastifyRequest): HttpE
   }
   if (statusCode < 500) return new HttpError('invalid_request', error.message);
   request.log.error({ err: error }, 'Request failed');
+  if (DISK_FULL_CODES.includes(error.code)) {
+    return new HttpError('storage_full', 'MEDIA_DIRECTORY has no space left; retry later');
+  }
   return new HttpError('internal_error', `request ${request.id} failed on the server; retry it`);
 }
 

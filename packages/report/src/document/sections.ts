@@ -2,6 +2,7 @@ import type { FunctionComponent } from 'preact';
 import { ChamberSections } from '../sections/chamber-section';
 import { DryStandardsSection } from '../sections/dry-standards-section';
 import { EquipmentSection } from '../sections/equipment-section';
+import { PHOTO_STYLES, PhotosSection } from '../sections/photos-section';
 import { RecommendationsSection } from '../sections/recommendations-section';
 import { RoomsSection } from '../sections/rooms-section';
 import { SummarySection } from '../sections/summary-section';
@@ -19,7 +20,8 @@ export const SECTIONS: FunctionComponent<SectionProps>[] = [
   RecommendationsSection,
   UnitsSection,
   VisitsSection,
+  PhotosSection,
 ];
 
 /** Style sheets that only one section needs. */
-export const SECTION_STYLES: string[] = [];
+export const SECTION_STYLES: string[] = [PHOTO_STYLES];

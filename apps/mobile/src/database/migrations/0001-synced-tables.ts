@@ -373,7 +373,6 @@ CREATE INDEX readings_corrections ON readings (job_id) WHERE supersedes_id IS NO
 CREATE INDEX moisture_readings_job ON moisture_readings (job_id, source, moisture_point_id, taken_at);
 CREATE INDEX jobs_completed ON jobs (completed_at) WHERE deleted_at IS NULL;
 CREATE INDEX placements_equipment ON placements (equipment_id);
-CREATE INDEX photos_not_uploaded ON photos (user_id) WHERE uploaded_at IS NULL;
 CREATE INDEX alert_events_created ON alert_events (created_at);
 CREATE INDEX alert_events_uncleared ON alert_events (cleared_at) WHERE cleared_at IS NULL;
 `;

@@ -10,6 +10,15 @@ CREATE TABLE job_summaries (
   summary TEXT NOT NULL
 );
 
+CREATE TABLE photo_files (
+  photo_id TEXT PRIMARY KEY NOT NULL,
+  is_original INTEGER NOT NULL,
+  stored_at TEXT NOT NULL,
+  confirmed_epoch TEXT,
+  failed_at TEXT,
+  refusal_reason TEXT
+);
+
 CREATE TABLE sync_queue (
   sequence INTEGER PRIMARY KEY,
   save_id TEXT NOT NULL,

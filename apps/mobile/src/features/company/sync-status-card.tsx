@@ -1,4 +1,4 @@
-import { formatCount, formatWeekdayTime } from '@drying/domain/formatting';
+import { formatWeekdayTime } from '@drying/domain/formatting';
 import { router } from 'expo-router';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
@@ -13,11 +13,14 @@ import { Button } from '../../ui/button';
 import { ListGroup, ListRow } from '../../ui/list';
 import { showToast } from '../../ui/toast';
 import { useAction } from '../../ui/use-action';
+import { describeWork } from '../account/use-unsynced-work';
+import { useWaitingPhotoCount } from '../photos/use-waiting-photos';
 
 export function SyncStatusCard(): ReactElement {
   const { sync } = useSession();
   const timeZone = useServices().clock.getTimeZone();
   const { isOnline, pendingCount, issueCount, lastSyncedAt } = useSyncStatus();
+  const photoCount = useWaitingPhotoCount();
   const syncNow = useAction(async () => {
     if (await sync.syncNow()) showToast('success', 'Synced');
     else showToast('primary', 'No connection to the server', 'Your work is safe on this phone.');
@@ -25,10 +28,10 @@ export function SyncStatusCard(): ReactElement {
   const idleStatus = isOnline
     ? ({ icon: CloudCheck, tone: 'success', title: 'Up to date' } as const)
     : ({ icon: CloudOff, tone: 'neutral', title: 'Offline' } as const);
-  const status =
-    pendingCount > 0
-      ? { icon: CloudUpload, title: `${formatCount(pendingCount, 'save')} to upload` }
-      : idleStatus;
+  const waitingWork = describeWork(pendingCount, photoCount);
+  const status = waitingWork
+    ? { icon: CloudUpload, title: `${waitingWork} to upload` }
+    : idleStatus;
 
   return (
     <ListGroup>

@@ -17,6 +17,7 @@ import { SegmentedControl } from '../../ui/segmented-control';
 import { SearchField } from '../../ui/text-field';
 import { SPACING } from '../../ui/theme';
 import { useActiveAlerts, useGppRangeLookup } from '../alerts/hooks';
+import { useJobsWithWaitingPhotos } from '../photos/use-waiting-photos';
 import { ClosedJobList } from './closed-job-list';
 import { describeVisitsDue, planJobs } from './job-list-items';
 import { OpenJobList } from './open-job-list';
@@ -34,7 +35,7 @@ function SyncIssuesNotice(): ReactElement | null {
 }
 
 export function JobsScreen(): ReactElement {
-  const openJobs = useOpenJobs();
+  const openJobs = useJobsWithWaitingPhotos(useOpenJobs());
   const alerts = useActiveAlerts();
   const getGppRange = useGppRangeLookup();
   const now = useNow();

@@ -3,6 +3,7 @@ import type { JobRecords } from '@drying/protocol/tables';
 import { createEquipmentDaysCsv, createReadingsCsv } from '@drying/report/csv-export';
 import { PAGE_MARGIN_PT } from '@drying/report/document/styles';
 import { buildDryingLog, type DryingLog } from '@drying/report/drying-log';
+import { MAX_PDF_BYTE_COUNT, type PhotoEmbedding } from '@drying/report/photo-sizes';
 import { renderReport } from '@drying/report/render-report';
 import { toSafeFileName } from '../../platform/file-name';
 import type { FilePath } from '../../platform/files';
@@ -29,19 +30,27 @@ async function buildLog({ session, records, isFullyPulled }: ReportSource): Prom
   return buildDryingLog(records, { now, audience: 'company', isFullyPulled });
 }
 
-export async function buildReportHtml(source: ReportSource): Promise<string> {
+export async function buildReportHtml(
+  source: ReportSource,
+  photoEmbedding: PhotoEmbedding = 'jpeg',
+): Promise<string> {
   const log = await buildLog(source);
-  return renderReport(log, await loadReportImages(log, source.services.files));
+  return renderReport(log, await loadReportImages(log, source, photoEmbedding));
 }
 
 export async function sharePdf(source: ReportSource): Promise<void> {
-  const { printing, sharing } = source.services;
+  const { files, printing, sharing } = source.services;
   const title = `Drying report - ${source.records.job.name}`;
-  const path = await printing.printToPdf({
-    html: await buildReportHtml(source),
-    fileName: toSafeFileName(title, 'pdf'),
-    marginPt: PAGE_MARGIN_PT,
-  });
+  const printReport = async (photoEmbedding: PhotoEmbedding): Promise<FilePath> =>
+    printing.printToPdf({
+      html: await buildReportHtml(source, photoEmbedding),
+      fileName: toSafeFileName(title, 'pdf'),
+      marginPt: PAGE_MARGIN_PT,
+    });
+
+  let path = await printReport('jpeg');
+  // Only the size shows that the print engine stored the photos as bitmaps.
+  if ((await files.getByteCount(path)) >= MAX_PDF_BYTE_COUNT) path = await printReport('bitmap');
   await sharing.shareFile({ path, mimeType: 'application/pdf', title });
 }
 

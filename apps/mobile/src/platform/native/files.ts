@@ -63,6 +63,7 @@ export function createNativeFiles(): Files {
   return {
     getUri: (path) => getFile(path).uri,
     exists: async (path) => getFile(path).exists,
+    getByteCount: async (path) => getFile(path).size,
     write: (path, content) =>
       replaceFile(path, (file) => detectDiskFull(path, () => file.write(content))),
     readBytes: async (path) => getFile(path).bytes(),

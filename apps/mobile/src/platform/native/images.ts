@@ -53,8 +53,9 @@ export function createNativeImages(): Images {
         allowsMultipleSelection: selectionLimit > 1,
         selectionLimit,
         orderedSelection: true,
+        exif: true,
       });
-      return (assets ?? []).map(({ uri }) => ({ uri }));
+      return (assets ?? []).map(({ uri, exif }) => ({ uri, exifTime: exif?.DateTimeOriginal }));
     },
 
     async downscale(image, options) {

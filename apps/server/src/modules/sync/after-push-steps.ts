@@ -4,6 +4,7 @@ import { applyChangeAlerts } from '../alerts/change-alerts';
 import { reattributeSamples } from '../gateways/reattribution';
 import { updateEffectiveRemovals } from '../jobs/effective-removals';
 import { updateJobSummaries } from '../jobs/job-summaries';
+import { deleteFilesOfDeletedPhotos } from '../photos/photo-files';
 import { purgeDeletedJobs } from './purge';
 
 /** `transaction.getChanges(table)` lists the rows that the push and the earlier steps changed. */
@@ -13,6 +14,7 @@ const AFTER_PUSH_STEPS: AfterPushStep[] = [
   updateEffectiveRemovals,
   reattributeSamples,
   updateJobSummaries,
+  deleteFilesOfDeletedPhotos,
   purgeDeletedJobs,
   applyChangeAlerts,
 ];
