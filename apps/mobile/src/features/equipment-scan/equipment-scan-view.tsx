@@ -1,8 +1,10 @@
 import { EQUIPMENT_TYPE_LABELS } from '@drying/domain/labels';
 import { RUUVI_MODEL } from '@drying/protocol/ruuvi';
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { SCAN_DURATION_MS } from '../../bluetooth/nearby-unit-reader';
 import type { BluetoothProblem } from '../../bluetooth/scanner';
 import { Badge } from '../../ui/badge';
@@ -51,7 +53,7 @@ function ScanningCard({ isCounting }: { isCounting: boolean }): ReactElement {
   const secondsLeft = useCountdown(SCAN_DURATION_MS, isCounting);
   const countdown = isCounting && secondsLeft > 0 ? ` · ${secondsLeft} s left` : '';
   return (
-    <Card>
+    <Card style={styles.stateCard}>
       <Radar />
       <CardHeading
         title="Looking for equipment"
@@ -63,7 +65,10 @@ function ScanningCard({ isCounting }: { isCounting: boolean }): ReactElement {
 
 function FinishedCard({ scan }: { scan: EquipmentScan }): ReactElement {
   return (
-    <Card>
+    <Card style={styles.stateCard}>
+      <Column align="center">
+        <IconTile source={Bluetooth} size={64} />
+      </Column>
       {scan.offeredUnits.length > 0 ? (
         <CardHeading
           title="Scan finished"
@@ -72,7 +77,7 @@ function FinishedCard({ scan }: { scan: EquipmentScan }): ReactElement {
       ) : (
         <CardHeading
           title="No running equipment nearby"
-          message="Units show up here once they are running, close by and not on a job. You can scan again at any time."
+          message="Units show up here once they are running, close by and not on a job."
         />
       )}
       <Button variant="tinted" icon={RefreshCw} label="Scan again" onPress={scan.scanAgain} />
@@ -83,7 +88,7 @@ function FinishedCard({ scan }: { scan: EquipmentScan }): ReactElement {
 function ProblemCard({ problem }: { problem: BluetoothProblem }): ReactElement {
   const { title, message, action } = useProblemGuidance()[problem];
   return (
-    <Card>
+    <Card style={styles.stateCard}>
       <Column align="center">
         <IconTile source={BluetoothOff} tone="warning" size={64} />
       </Column>
@@ -136,3 +141,8 @@ export function EquipmentScanView({ scan }: { scan: EquipmentScan }): ReactEleme
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  // The radar card's height, so that the rows do not move under a finger when the scan ends.
+  stateCard: { minHeight: 244, justifyContent: 'center' },
+});
