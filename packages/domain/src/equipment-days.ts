@@ -72,7 +72,7 @@ function hasTakenEffect(placement: Placement, now: string): boolean {
 }
 
 /** The end is exclusive, so a pickup at midnight does not touch the new day. */
-function listOccupiedDates(
+export function listOccupiedDates(
   start: string,
   end: string,
   resolveDate: (timestamp: string) => string,

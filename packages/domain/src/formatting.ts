@@ -145,3 +145,9 @@ export function formatRelativeDate(date: string, today: string): string {
   if (Math.abs(dayOffset) < DAYS_PER_WEEK) return formatWeekday(date);
   return date.slice(0, 4) === today.slice(0, 4) ? formatShortDate(date) : formatDate(date);
 }
+
+/** `formatRelativeDate` for use inside a sentence: "today", "yesterday", "Wed" or "Oct 7". */
+export function formatDayInSentence(date: string, today: string): string {
+  const day = formatRelativeDate(date, today);
+  return day === 'Today' || day === 'Yesterday' ? day.toLowerCase() : day;
+}

@@ -14,6 +14,7 @@ import {
 import { APPEND_ONLY, EDITABLE_BY_MEMBERS, type TableDeclaration } from './table-declaration';
 
 export const MAX_SIGNATURE_PATH_LENGTH = 100_000;
+export const WORK_QUANTITY_RANGE = { min: 0, max: 1_000_000 };
 
 export const photos = {
   scope: 'job',
@@ -49,7 +50,7 @@ export const workEntries = {
     visit_id: idSchema,
     chamber_id: defaultToNull(idSchema),
     action: z.enum(WORK_ACTIONS),
-    quantity: defaultToNull(createNumberSchema({ min: 0, max: 1_000_000 })),
+    quantity: defaultToNull(createNumberSchema(WORK_QUANTITY_RANGE)),
     unit: defaultToNull(z.enum(WORK_UNITS)),
     note: noteSchema.default(''),
     /** The local date that an explanation covers. Null means the visit's date. */

@@ -1,0 +1,1 @@
+export { CloseJobScreen as default } from '../../../../features/close-job/close-job-screen';
