@@ -79,7 +79,7 @@ export function GraphsTab({ records }: { records: JobRecords }): ReactElement {
         message={
           job.completed_at === null
             ? 'Save a visit to see GPP, temperature, humidity and each moisture point over time.'
-            : 'This job was closed without readings.'
+            : 'This phone has no readings for this closed job.'
         }
       />
     );

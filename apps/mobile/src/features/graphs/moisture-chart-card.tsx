@@ -18,7 +18,7 @@ interface MoistureChartCardProps {
   progress: PointProgress;
   timeZone: string;
   /** A closed job gets no estimate. */
-  isJobClosed?: boolean;
+  isJobClosed: boolean;
 }
 
 /** An estimate that has passed without a new reading counts as today. */
@@ -34,7 +34,7 @@ function EstimateBadge({ dryAt, timeZone }: { dryAt: string; timeZone: string })
 export function MoistureChartCard({
   progress,
   timeZone,
-  isJobClosed = false,
+  isJobClosed,
 }: MoistureChartCardProps): ReactElement {
   const { point, state, goal, latestValue } = progress;
   const { chart, dryAt } = useMemo(() => {
