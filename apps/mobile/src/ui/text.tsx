@@ -29,7 +29,7 @@ export function Text({
       maxFontSizeMultiplier={maxScale}
       style={[
         textStyle,
-        { color: colors[color], textAlign: align, flexShrink: 1 },
+        { color: colors[color], textAlign: align, flexShrink: 1, maxWidth: '100%' },
         isTabular && { fontVariant: ['tabular-nums'] },
         style,
       ]}

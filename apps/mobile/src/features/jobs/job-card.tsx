@@ -74,20 +74,19 @@ function JobCardFrame({
   const isLargeText = useIsLargeText();
   return (
     <Card onPress={() => router.push(`/jobs/${job.id}`)} style={styles.card}>
-      <Row align="flex-start">
-        <Column isFlexible align="flex-start">
+      <Column gap={isLargeText ? 'xs' : undefined}>
+        <Row wraps={isLargeText} align="flex-start" justify="space-between">
           <Text variant="heading" numberOfLines={isLargeText ? 3 : 2}>
             {job.name}
           </Text>
-          {job.address !== '' && (
-            <Text variant="caption" color="muted" numberOfLines={isLargeText ? 2 : 1}>
-              {job.address}
-            </Text>
-          )}
-          {isLargeText && badge}
-        </Column>
-        {!isLargeText && badge}
-      </Row>
+          {badge}
+        </Row>
+        {job.address !== '' && (
+          <Text variant="caption" color="muted" numberOfLines={isLargeText ? 2 : 1}>
+            {job.address}
+          </Text>
+        )}
+      </Column>
       {pointCount > 0 && <SegmentedProgress completedCount={dryCount} totalCount={pointCount} />}
       <Row wraps>
         <Row wraps gap="md" style={styles.status}>

@@ -46,6 +46,15 @@ function JobDetail({ records, isFullyPulled }: JobDetailProps): ReactElement {
   // Scrolling changes the header, and must not render the tab again.
   const tabContent = useMemo(() => <tab.Content records={records} />, [tab, records]);
 
+  // A link to a tab, such as a notification's, opens with that tab in view.
+  const scrollsOnLoad = useRef(parameters.tab !== undefined);
+
+  function scrollToTabsOnLoad(): void {
+    if (!scrollsOnLoad.current || viewportHeight === 0) return;
+    scrollsOnLoad.current = false;
+    scrollView.current?.scrollTo({ y: overviewHeight.current, animated: false });
+  }
+
   function selectTab(value: string): void {
     router.setParams({ tab: value });
     scrollView.current?.scrollTo({ y: overviewHeight.current });
@@ -62,6 +71,7 @@ function JobDetail({ records, isFullyPulled }: JobDetailProps): ReactElement {
         stickyHeaderIndices={[1]}
         keyboardShouldPersistTaps="handled"
         refreshControl={<SyncRefreshControl />}
+        onContentSizeChange={scrollToTabsOnLoad}
         scrollEventThrottle={100}
         onScroll={({ nativeEvent }) =>
           setIsTitleScrolledOut(nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET)

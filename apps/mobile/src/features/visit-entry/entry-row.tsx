@@ -14,6 +14,8 @@ import type { VisitEntryStore } from './visit-entry-store';
 import { describeRange, listFields, parseField } from './visit-fields';
 import { getAirRowKey, type VisitRow } from './visit-form';
 
+/** Keeps a whole row visible above the keypad on a small phone. */
+const MAX_TEXT_SCALE = 1.5;
 const PLACEHOLDERS: Record<FieldName, string> = { temp_f: '°F', rh: '% RH', value: '' };
 
 interface EntryRowProps {
@@ -69,29 +71,38 @@ export const EntryRow = memo(function EntryRow({
   const hint = finishedFields.map(({ name }) => hints[name]).find(Boolean);
   const name =
     row.kind === 'moisture' ? `Point ${row.point.point_number}, ${row.title}` : row.title;
+  const details = (
+    <>
+      <Text variant="caption" color="muted" maxScale={MAX_TEXT_SCALE}>
+        {caption}
+      </Text>
+      {entry?.auto && (
+        <Row wraps style={styles.source}>
+          <Badge tone="primary" icon={Bluetooth} label="auto" />
+          <Text variant="caption" color="muted" maxScale={MAX_TEXT_SCALE}>
+            {entry.auto.serial}
+          </Text>
+        </Row>
+      )}
+    </>
+  );
 
   return (
     <View ref={view} style={styles.row}>
-      <Row wraps={isLargeText} gap="md">
+      <Row gap="md">
         {row.kind === 'moisture' && (
           <NumberBadge
             value={row.point.point_number}
             tone={getNumberTone(isDry, hasText(entry) || focusedField !== null)}
           />
         )}
-        <Column isFlexible style={isLargeText && styles.fullLine}>
-          <Row wraps style={styles.titleLine}>
-            <Text variant="label">{row.title}</Text>
-            {entry?.auto && <Badge tone="primary" icon={Bluetooth} label="auto" />}
-          </Row>
-          <Text variant="caption" color="muted">
-            {caption}
+        <Column isFlexible>
+          <Text variant="label" maxScale={MAX_TEXT_SCALE}>
+            {row.title}
           </Text>
-          {entry?.auto && (
-            <Text variant="caption" color="muted">{`From ${entry.auto.serial}`}</Text>
-          )}
+          {!isLargeText && details}
         </Column>
-        <Row style={styles.boxes}>
+        <Row>
           {fields.map((field) => (
             <ValueBox
               key={field.name}
@@ -111,6 +122,7 @@ export const EntryRow = memo(function EntryRow({
           ))}
         </Row>
       </Row>
+      {isLargeText && details}
       {errorMessage ? (
         <Text role="alert" aria-live="assertive" variant="note" color="danger">
           {errorMessage}
@@ -132,7 +144,5 @@ export const EntryRow = memo(function EntryRow({
 
 const styles = StyleSheet.create({
   row: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
-  titleLine: { columnGap: 6, rowGap: 0 },
-  fullLine: { flexBasis: '80%' },
-  boxes: { marginLeft: 'auto' },
+  source: { columnGap: 6, rowGap: 0, paddingTop: 2 },
 });

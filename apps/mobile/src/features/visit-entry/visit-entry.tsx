@@ -2,7 +2,7 @@ import { formatShortDateTime, formatWeekdayTime } from '@drying/domain/formattin
 import type { JobRecords } from '@drying/protocol/tables';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useNow } from '../../session/use-now';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
@@ -11,6 +11,7 @@ import { OfflineBadge } from '../../ui/offline-badge';
 import { Screen, ScreenFooter } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { Text } from '../../ui/text';
+import { useIsLargeText } from '../../ui/text-scale';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { AutoReadingsNotice } from '../equipment-scan/auto-readings-notice';
@@ -26,6 +27,8 @@ import { findSectionStart } from './visit-fields';
 import { buildVisitSections } from './visit-form';
 import { VisitKeypad } from './visit-keypad';
 
+const MIN_FULL_TITLE_WIDTH = 390;
+
 interface VisitEntryProps {
   records: JobRecords;
   store: VisitEntryStore;
@@ -34,6 +37,8 @@ interface VisitEntryProps {
 export function VisitEntry({ records, store }: VisitEntryProps): ReactElement {
   const { job } = records;
   const now = useNow();
+  const isLargeText = useIsLargeText();
+  const isNarrow = useWindowDimensions().width < MIN_FULL_TITLE_WIDTH || isLargeText;
   const [isEditingDetails, setIsEditingDetails] = useState(false);
   const visitedAt = useEntryState(store, ({ draft }) => draft.visitedAt);
   const sectionId = useEntryState(store, (state) => state.sectionId);
@@ -47,14 +52,16 @@ export function VisitEntry({ records, store }: VisitEntryProps): ReactElement {
   const { save, discard } = useVisitActions(store, job.id, sections);
   const editDetails = (): void => setIsEditingDetails(true);
 
+  const time = formatWeekdayTime(visitedAt, job.time_zone);
   const title = (
     <Touchable
+      aria-label={`Visit · ${time}`}
       accessibilityHint="Changes the visit's time and meter"
       onPress={editDetails}
       style={styles.title}
     >
       <Text variant="heading" numberOfLines={1} maxScale={1.15}>
-        {`Visit · ${formatWeekdayTime(visitedAt, job.time_zone)}`}
+        {isNarrow ? time : `Visit · ${time}`}
       </Text>
       <Icon source={ChevronDown} color="primary" size={16} />
     </Touchable>

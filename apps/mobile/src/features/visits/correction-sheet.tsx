@@ -4,8 +4,9 @@ import { useForm } from 'react-hook-form';
 import { useSession } from '../../session/hooks';
 import { Button } from '../../ui/button';
 import { ChipScroller } from '../../ui/chips';
+import { FieldRow } from '../../ui/field-row';
 import { FormTextField } from '../../ui/form-fields';
-import { Column, Row } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
@@ -73,28 +74,25 @@ export function CorrectionSheet({ item, onClose }: CorrectionSheetProps): ReactE
         The report prints the new value, and notes the original and your reason.
       </Text>
       {item.kind === 'air' ? (
-        <Row align="flex-start" gap="md">
-          <Column isFlexible>
-            <FormTextField
-              control={control}
-              name="temp_f"
-              label="Temperature"
-              suffix="°F"
-              keyboardType="numbers-and-punctuation"
-              selectTextOnFocus
-            />
-          </Column>
-          <Column isFlexible>
-            <FormTextField
-              control={control}
-              name="rh"
-              label="Humidity"
-              suffix="%"
-              inputMode="decimal"
-              selectTextOnFocus
-            />
-          </Column>
-        </Row>
+        <FieldRow>
+          <FormTextField
+            control={control}
+            name="temp_f"
+            label="Temperature"
+            suffix="°F"
+            keyboardType="numbers-and-punctuation"
+            selectTextOnFocus
+          />
+
+          <FormTextField
+            control={control}
+            name="rh"
+            label="Humidity"
+            suffix="%"
+            inputMode="decimal"
+            selectTextOnFocus
+          />
+        </FieldRow>
       ) : (
         <FormTextField
           control={control}
