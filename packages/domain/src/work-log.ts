@@ -5,7 +5,8 @@ import { WORK_UNIT_LABELS } from './labels';
 import { sumBy } from './numbers';
 import { WORK_ACTIONS, type WorkAction, type WorkUnit } from './vocabulary';
 
-export const MINUTES_PER_HOUR = 60;
+const MINUTES_PER_HOUR = 60;
+export const MINUTES_ON_SITE_RANGE = { min: 0, max: 24 * MINUTES_PER_HOUR };
 
 export const EXPLANATION_ACTIONS = [
   'equipment_off',

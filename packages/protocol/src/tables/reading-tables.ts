@@ -1,5 +1,6 @@
 import { MOISTURE_RANGES, RH_RANGE, TEMPERATURE_RANGE_F } from '@drying/domain/limits';
 import { AIR_POINTS, MOISTURE_SCALES, READING_SOURCES } from '@drying/domain/vocabulary';
+import { MINUTES_ON_SITE_RANGE } from '@drying/domain/work-log';
 import { z } from 'zod';
 import {
   createIntegerSchema,
@@ -44,7 +45,7 @@ export const visits = {
     job_id: idSchema,
     visited_at: timestampSchema,
     notes: noteSchema.default(''),
-    minutes_on_site: defaultToNull(createIntegerSchema({ min: 0, max: 24 * 60 })),
+    minutes_on_site: defaultToNull(createIntegerSchema(MINUTES_ON_SITE_RANGE)),
   },
   serverFields: {
     user_id: defaultToNull(idSchema),

@@ -1,0 +1,1 @@
+export { WordingScreen as default } from '../../../features/signatures/wording-screen';

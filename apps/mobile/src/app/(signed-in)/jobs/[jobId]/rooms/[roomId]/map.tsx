@@ -1,0 +1,1 @@
+export { MoistureMapScreen as default } from '../../../../../../features/moisture-map/moisture-map-screen';

@@ -1,0 +1,1 @@
+export { VisitNotesScreen as default } from '../../../../../../features/work-log/visit-notes-screen';
