@@ -17,7 +17,9 @@ function convertToHttpError(error: FastifyError, request: FastifyRequest): HttpE
       `this route does not accept the body's Content-Type (${contentType}) or Content-Encoding`,
     );
   }
-  if (statusCode < 500) return new HttpError('invalid_request', error.message);
+  // A premature close is a client that hung up while its response was being compressed.
+  if (statusCode < 500 || error.code === 'ERR_STREAM_PREMATURE_CLOSE')
+    return new HttpError('invalid_request', error.message);
   request.log.error({ err: error }, 'Request failed');
   if (DISK_FULL_CODES.includes(error.code)) {
     return new HttpError('storage_full', 'MEDIA_DIRECTORY has no space left; retry later');
