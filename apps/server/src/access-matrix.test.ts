@@ -194,6 +194,12 @@ const ROUTE_ACCESS: Record<string, RouteAccess> = {
   'GET /alerts': { expected: [401, 401, 200, 200, 200] },
   // A request that passes authentication then fails for its missing Upgrade header.
   'GET /events': { expected: [401, 401, 400, 400, 400] },
+  'GET /equipment/:id/placements': {
+    expected: [401, 401, 404, 200, 200],
+    createRequest: async ({ admin }) => ({
+      path: `/equipment/${await saveRow(admin, 'equipment')}/placements`,
+    }),
+  },
   'POST /equipment/:id/gateway-token': {
     expected: [401, 401, 404, 403, 200],
     createRequest: async ({ admin }) => ({

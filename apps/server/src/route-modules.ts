@@ -2,6 +2,7 @@ import type { ServerContext } from './context';
 import type { App } from './http/app';
 import { registerAccountRoutes } from './modules/accounts/account-routes';
 import { registerAlertRoutes } from './modules/alerts/alert-routes';
+import { registerEquipmentRoutes } from './modules/equipment/equipment-routes';
 import { registerFirmwareRoutes } from './modules/firmware/firmware-routes';
 import { registerGatewayRoutes } from './modules/gateways/gateway-routes';
 import { registerGeocodingRoutes } from './modules/geocoding/geocoding-routes';
@@ -21,6 +22,7 @@ export const ROUTE_MODULES: RouteModule[] = [
   registerTeamRoutes,
   registerSyncRoutes,
   registerAlertRoutes,
+  registerEquipmentRoutes,
   registerGatewayRoutes,
   registerFirmwareRoutes,
   registerShareRoutes,
