@@ -1,10 +1,10 @@
 /** The phone's copy of the company logo, which offline reports print. */
 import { getLogoContentType } from '@drying/protocol/logo';
+import { runTransfer } from '../../api/file-transfer';
 import type { Database } from '../../database/database';
 import type { FilePath, Files } from '../../platform/files';
 import type { Session } from '../../session/session';
 
-export const LOGO_INACTIVITY_TIMEOUT_MS = 20_000;
 const CACHED_LOGO_KEY = 'cached_logo_url';
 
 export function getLogoPath(logoUrl: string): FilePath {
@@ -21,13 +21,8 @@ export async function updateLogoCache(session: Session, files: Files): Promise<v
   const { api, database } = session;
   const logoUrl = session.company.logo_url;
   if (logoUrl !== null && !(await files.exists(getLogoPath(logoUrl)))) {
-    const { status } = await files.download({
-      url: api.getUrl('/company/logo'),
-      token: api.getToken() ?? '',
-      path: getLogoPath(logoUrl),
-      inactivityTimeoutMs: LOGO_INACTIVITY_TIMEOUT_MS,
-    });
-    if (status !== 200) throw new Error(`GET /company/logo answered status ${status}`);
+    const path = getLogoPath(logoUrl);
+    await runTransfer(api, '/company/logo', { path }, (options) => files.download(options));
   }
 
   const previousUrl = await getCachedLogoUrl(database);
