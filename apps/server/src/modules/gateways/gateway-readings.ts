@@ -10,12 +10,23 @@ import type { AttributedSample } from './sample-attribution';
 
 type RemoteDay = LocalDay & { jobId: string; visitId: string };
 
+/** Zone conversions are slow, and nearly every post falls on the same day as the one before. */
+const lastDaysByTimeZone = new Map<string, LocalDay>();
+
+function getDayOf(timestamp: string, timeZone: string): LocalDay {
+  const lastDay = lastDaysByTimeZone.get(timeZone);
+  if (lastDay && lastDay.start <= timestamp && timestamp < lastDay.end) return lastDay;
+  const day = getLocalDay(getLocalDate(timestamp, timeZone), timeZone);
+  lastDaysByTimeZone.set(timeZone, day);
+  return day;
+}
+
 async function findOrCreateRemoteDay(
   transaction: CompanyTransaction,
   job: AlertJob,
   takenAt: string,
 ): Promise<RemoteDay> {
-  const day = getLocalDay(getLocalDate(takenAt, job.time_zone), job.time_zone);
+  const day = getDayOf(takenAt, job.time_zone);
   const [visit] = await transaction.findRows(
     'visits',
     sql`job_id = ${job.id} AND remote AND visited_at >= ${day.start} AND visited_at < ${day.end}`,
