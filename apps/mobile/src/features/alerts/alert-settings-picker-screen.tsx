@@ -2,13 +2,11 @@ import { groupBy } from '@drying/domain/collections';
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
-import Router from 'lucide-react-native/icons/router';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRows } from '../../database/hooks/use-rows';
 import { AdminOnly } from '../../ui/admin-only';
-import { Badge } from '../../ui/badge';
 import { EmptyState } from '../../ui/empty-state';
 import { ListCell, ListRow } from '../../ui/list';
 import { LIST_CONTENT_STYLE, Screen } from '../../ui/screen';
@@ -61,8 +59,7 @@ function JobPicker(): ReactElement {
             <ListCell isFirst={index === 0} isLast={index === items.length - 1}>
               <ListRow
                 title={job.name}
-                subtitle={summary}
-                trailing={hasGateway && <Badge tone="primary" icon={Router} label="Gateway" />}
+                subtitle={`${hasGateway ? 'Gateway on site' : 'No gateway'}\n${summary}`}
                 onPress={() => router.push(`/jobs/${job.id}/alert-settings`)}
               />
             </ListCell>
