@@ -1,4 +1,12 @@
 /** One synthetic job for each state of the Jobs list, as of `DEMO_NOW`. */
+import {
+  addEvidence,
+  CEDAR_EVIDENCE,
+  DODGE_EVIDENCE,
+  HARBOR_EVIDENCE,
+  LAKEVIEW_EVIDENCE,
+  MAPLE_EVIDENCE,
+} from './demo-evidence';
 import { listSerials } from './demo-inventory';
 import { getJobAsOf, type JobDescription } from './job-description';
 import { REFERENCE_JOB } from './reference-job';
@@ -170,7 +178,7 @@ const birchwood = describeSingleChamberJob({
   points: [],
 });
 
-/** Closed two weeks ago. */
+/** Closed two weeks ago, with no audit finding. */
 const dodge = describeSingleChamberJob({
   job: {
     name: 'Dodge Street dishwasher',
@@ -186,6 +194,7 @@ const dodge = describeSingleChamberJob({
     customer_name: 'Casey Whitfield',
     carrier: 'Prairie Mutual',
     claim_number: 'PM-4468113',
+    loss_date: '2026-09-20',
     loss_source: 'Dishwasher supply line',
   },
   chamber: {
@@ -206,5 +215,12 @@ const dodge = describeSingleChamberJob({
   ],
 });
 
-export const DEMO_JOBS = { dodge, harbor, lakeview, cedar, maple, birchwood };
+export const DEMO_JOBS = {
+  dodge: addEvidence(dodge, DODGE_EVIDENCE),
+  harbor: addEvidence(harbor, HARBOR_EVIDENCE),
+  lakeview: addEvidence(lakeview, LAKEVIEW_EVIDENCE),
+  cedar: addEvidence(cedar, CEDAR_EVIDENCE),
+  maple: addEvidence(maple, MAPLE_EVIDENCE),
+  birchwood,
+};
 export type DemoJobName = keyof typeof DEMO_JOBS;

@@ -14,13 +14,18 @@ export interface JobDescription {
   placements: PlacementDescription[];
   visits: VisitDescription[];
   corrections: CorrectionDescription[];
+  signatures?: SignatureDescription[];
 }
+
+export type SignatureDescription = Omit<InsertValues<'signatures'>, 'job_id'>;
 
 export interface PointDescription {
   point_number: number;
   room: string;
   label: string;
   material: string;
+  x_ft?: number;
+  y_ft?: number;
   removed_at?: string | null;
 }
 
@@ -44,7 +49,15 @@ export interface ReadingDescription {
   rh: number;
 }
 
-export interface VisitDescription {
+export interface VisitLog {
+  notes?: string;
+  minutes_on_site?: number;
+  work_entries?: (Omit<InsertValues<'work_entries'>, 'job_id' | 'visit_id' | 'chamber_id'> & {
+    chamber?: string;
+  })[];
+}
+
+export interface VisitDescription extends VisitLog {
   visited_at: string;
   readings: ReadingDescription[];
   moisture_readings: { point_number: number; value: number }[];
@@ -74,5 +87,6 @@ export function getJobAsOf(description: JobDescription, timestamp: string): JobD
       .filter((placement) => isPast(placement.placed_at))
       .map((placement) => ({ ...placement, removed_at: keepIfPast(placement.removed_at) })),
     visits: description.visits.filter((visit) => isPast(visit.visited_at)),
+    signatures: description.signatures?.filter((signature) => isPast(signature.signed_at)),
   };
 }

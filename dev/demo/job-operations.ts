@@ -108,7 +108,7 @@ function createVisitOperations(
   visit: VisitDescription,
   visitIndex: number,
 ): SyncOperation[] {
-  const { visited_at } = visit;
+  const { visited_at, notes, minutes_on_site, work_entries = [] } = visit;
   const common = { job_id: ids.id, visit_id: ids.getVisitId(visitIndex), taken_at: visited_at };
 
   function createReadingOperations(reading: ReadingDescription): SyncOperation[] {
@@ -147,7 +147,22 @@ function createVisitOperations(
   }
 
   return [
-    createOperation('visits', visited_at, { id: common.visit_id, job_id: ids.id, visited_at }),
+    createOperation('visits', visited_at, {
+      id: common.visit_id,
+      job_id: ids.id,
+      visited_at,
+      notes,
+      minutes_on_site,
+    }),
+    ...work_entries.map(({ chamber, ...entry }, entryIndex) =>
+      // Entries are listed in `created_at` order.
+      createOperation('work_entries', new Date(Date.parse(visited_at) + entryIndex).toISOString(), {
+        ...entry,
+        job_id: ids.id,
+        visit_id: common.visit_id,
+        chamber_id: chamber && ids.getChamberId(chamber),
+      }),
+    ),
     ...visit.readings.flatMap(createReadingOperations),
     ...visit.moisture_readings.map(({ point_number, value }) =>
       createOperation('moisture_readings', visited_at, {
@@ -168,6 +183,9 @@ export function createJobOperations(description: JobDescription, ids: JobIds): S
     ...createPlacementOperations(description, ids),
     ...description.visits.flatMap((visit, visitIndex) =>
       createVisitOperations(description, ids, visit, visitIndex),
+    ),
+    ...(description.signatures ?? []).map((signature) =>
+      createOperation('signatures', signature.signed_at, { ...signature, job_id: ids.id }),
     ),
     ...(completed_at ? [createOperation('jobs', completed_at, { id: ids.id, completed_at })] : []),
   ];

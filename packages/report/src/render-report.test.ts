@@ -3,6 +3,7 @@ import { addHours } from '@drying/domain/time';
 import { describe, expect, it } from 'vitest';
 import { createGatewayJob } from '../../../test/support/large-job';
 import { createReferenceJob, createReferenceJobAt } from '../../../test/support/reference-job';
+import { renderHtml, renderText, REPORT_OPTIONS } from '../../../test/support/report-text';
 import {
   createAirReading,
   createJobRecords,
@@ -12,30 +13,6 @@ import {
   MOISTURE_POINT_ID,
   START_TIME,
 } from '../../../test/support/rows';
-import { buildDryingLog } from './drying-log';
-import { renderReport } from './render-report';
-
-const OPTIONS = {
-  now: '2026-10-07T15:20:00.000Z',
-  audience: 'company',
-  isFullyPulled: true,
-} as const;
-
-function renderHtml(records, options = {}, logo = null) {
-  return renderReport(buildDryingLog(records, { ...OPTIONS, ...options }), {
-    logo,
-    photos: new Map(),
-  });
-}
-
-/** The visible text, with single spaces between elements and footnote markers in brackets. */
-function renderText(records, options = {}) {
-  return renderHtml(records, options)
-    .replace(/<style[^]*?<\/style>/g, '')
-    .replace(/<sup>(.*?)<\/sup>/g, '[$1] ')
-    .replace(/<[a-z/!][^>]*>/g, ' ')
-    .replace(/\s+/g, ' ');
-}
 
 const addHoursToStart = (hours: number) => addHours(START_TIME, hours);
 
@@ -77,7 +54,9 @@ describe('the summary', () => {
   });
 
   it('holds no dry-date estimate and no claim of certification', () => {
-    expect(renderText(createReferenceJobAt(OPTIONS.now))).not.toMatch(/estimated|certif|complian/i);
+    expect(renderText(createReferenceJobAt(REPORT_OPTIONS.now))).not.toMatch(
+      /estimated|certif|complian/i,
+    );
   });
 
   it('has no image without a logo', () => {
@@ -294,7 +273,7 @@ describe('equipment', () => {
   });
 
   it('says until when units on site are counted', () => {
-    expect(renderText(createReferenceJobAt(OPTIONS.now))).toContain(
+    expect(renderText(createReferenceJobAt(REPORT_OPTIONS.now))).toContain(
       'Units still on site are counted until Oct 7, 10:20 AM.',
     );
   });
