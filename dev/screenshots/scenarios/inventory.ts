@@ -23,7 +23,7 @@ export const scenarios: Scenario[] = [
       await waitForText('Job history');
       await capture('unit-smart');
       await open(`/equipment/${getEquipmentId('AM-101')}`);
-      await waitForText('No location yet');
+      await waitForText('The pin of its job');
       await capture('unit-plain');
       await open(`/equipment/${getEquipmentId('GW-10442')}`);
       await waitForText('Gateway token');

@@ -8,6 +8,9 @@ export const scenarios: Scenario[] = [
       await open('/map');
       await waitForText('5 open jobs');
       await capture('jobs');
+      await press('Birchwood sump failure');
+      await waitForText('At this pin');
+      await capture('approximate-pin');
       await page.evaluate(() => (window.preview.device.permissions.location.status = 'denied'));
       await press('Units');
       await press('3 units');

@@ -1,3 +1,5 @@
+import { DEMO_JOBS } from '../../demo/demo-jobs';
+import { createOperation } from '../../demo/job-operations';
 import type { Scenario, ScenarioContext } from '../scenario';
 
 async function scanLabel({ fill, page }: ScenarioContext, code: string): Promise<void> {
@@ -24,7 +26,6 @@ export const scenarios: Scenario[] = [
       const { press, fill, waitForText, capture } = context;
       await openEquipmentStep(context);
       await waitForText('Create job with 3 units');
-      await capture('setup-scanning');
 
       await press('Scan a label');
       await scanLabel(context, 'AS-303');
@@ -61,12 +62,9 @@ export const scenarios: Scenario[] = [
       const { open, page, press, waitForText, capture } = context;
       await open('/');
       await page.evaluate(() => {
-        window.preview.bluetooth.isPermissionGranted = false;
         window.preview.device.permissions.camera.status = 'denied';
       });
       await openEquipmentStep(context);
-      await waitForText('Bluetooth off — add equipment manually');
-      await capture('setup-denied');
       await press('Scan a label');
       await waitForText('Camera off');
       await capture('camera-denied');
@@ -96,14 +94,19 @@ export const scenarios: Scenario[] = [
     account: 'technician',
     async run({ open, demo, press, waitForText, capture }) {
       const { maple, dodge } = demo.jobs;
-      const query = `chamberId=${maple.getChamberId('Basement')}&pintsPerDay=300&airMoverCount=9`;
+      const query = `chamberId=${maple.getChamberId('Basement')}&pintsPerDay=96&airMoverCount=7`;
       await open(`/jobs/${maple.id}/place-equipment?${query}`);
       await waitForText('MS-0417');
       await capture('place-suggested');
       await press(/^Next with/);
       await waitForText('TG-5521 reads');
       await capture('place-confirm');
+      await press('TG-5521 reads');
+      await waitForText('HVAC air');
+      await capture('place-tag-point');
+      await press('HVAC air');
       await press(/^Place \d+ units/);
+      await waitForText(/placed in Basement/);
       await open(`/jobs/${dodge.id}/place-equipment`);
       await waitForText('This job is closed');
       await capture('place-closed-job');
@@ -131,6 +134,25 @@ export const scenarios: Scenario[] = [
       await open(`/jobs/${maple.id}/pick-up?${query}`);
       await waitForText('Pickup time');
       await capture('pickup');
+    },
+  },
+  {
+    name: 'taken-by-another-job',
+    account: 'technician',
+    async run({ open, demo, user, waitForText, capture }) {
+      const { maple, cedar } = demo.jobs;
+      const placedAt = '2026-10-07T14:00:00.000Z';
+      await user.save(
+        createOperation('placements', placedAt, {
+          job_id: cedar.id,
+          chamber_id: cedar.getChamberId(DEMO_JOBS.cedar.chambers[0]?.name ?? ''),
+          equipment_id: maple.getEquipmentId('AM-101'),
+          placed_at: placedAt,
+        }),
+      );
+      await open(`/jobs/${maple.id}/placements/${maple.getPlacementId('AM-101', 'Main floor')}`);
+      await waitForText(/^Its days end/);
+      await capture('placement-ended-elsewhere');
     },
   },
 ];

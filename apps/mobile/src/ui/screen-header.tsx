@@ -51,7 +51,7 @@ export function TabHeader({ title, subtitle, status, children }: TabHeaderProps)
   return (
     <Row style={styles.tabHeader}>
       <Column isFlexible>
-        <Row gap="md">
+        <Row wraps gap="md" style={{ rowGap: 0 }}>
           <Text role="heading" variant="display" numberOfLines={1}>
             {title}
           </Text>

@@ -15,8 +15,8 @@ function describeLocation({ unit, job }: InventoryItem, timeZone: string): strin
   if (job) return job.name;
   const position = getLastPosition(unit);
   return joinDetails([
+    unit.last_seen && `Seen ${formatShortDate(getLocalDate(unit.last_seen, timeZone))}`,
     position && formatCoordinates(position),
-    unit.last_seen && formatShortDate(getLocalDate(unit.last_seen, timeZone)),
   ]);
 }
 
@@ -30,7 +30,7 @@ export function InventoryRow({ item, timeZone }: InventoryRowProps): ReactElemen
   const isLargeText = useIsLargeText();
   return (
     <ListRow
-      icon={EQUIPMENT_TYPE_ICONS[unit.type]}
+      icon={isLargeText ? undefined : EQUIPMENT_TYPE_ICONS[unit.type]}
       tone={unit.retired_at === null ? 'primary' : 'neutral'}
       title={unit.serial}
       subtitle={`${describeUnit(unit)}\n${describeLocation(item, timeZone)}`.trim()}

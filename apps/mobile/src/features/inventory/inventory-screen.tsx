@@ -12,7 +12,7 @@ import { IconButton } from '../../ui/button';
 import { EmptyState, LoadingState } from '../../ui/empty-state';
 import { Column, Row } from '../../ui/layout';
 import { OfflineBadge } from '../../ui/offline-badge';
-import { Screen } from '../../ui/screen';
+import { Screen, ScreenContent } from '../../ui/screen';
 import { TabHeader } from '../../ui/screen-header';
 import { SearchField } from '../../ui/text-field';
 import { SPACING } from '../../ui/theme';
@@ -109,7 +109,9 @@ export function InventoryScreen(): ReactElement {
         )}
       </TabHeader>
       {items.length === 0 ? (
-        <EmptyInventory isAdmin={isAdmin} />
+        <ScreenContent>
+          <EmptyInventory isAdmin={isAdmin} />
+        </ScreenContent>
       ) : (
         <SearchableInventory items={items} />
       )}

@@ -3,14 +3,14 @@ import { formatCount, formatDateRange, formatShortDate } from '@drying/domain/fo
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { getErrorMessage } from '../../api/error-message';
-import { useDatabaseQuery } from '../../database/hooks/use-database-query';
 import { ListGroup, ListRow } from '../../ui/list';
 import { Notice } from '../../ui/notice';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { useCappedList } from '../placements/use-capped-list';
 import { useCurrentTimestamp } from '../placements/use-current-timestamp';
-import { loadJobHistory, type JobPeriod } from './inventory-repository';
+import type { JobPeriod } from './job-history';
+import { useJobHistory } from './use-job-history';
 
 const VISIBLE_JOB_COUNT = 5;
 
@@ -35,17 +35,12 @@ function JobPeriodRow({ job, placements, now }: JobPeriod & { now: string }): Re
   );
 }
 
-export function JobHistorySection({ equipmentId }: { equipmentId: string }): ReactElement | null {
+export function JobHistorySection({ equipmentId }: { equipmentId: string }): ReactElement {
   const now = useCurrentTimestamp();
-  const history = useDatabaseQuery(
-    ['jobs', 'placements'],
-    (database) => loadJobHistory(database, equipmentId),
-    [equipmentId],
-  );
+  const { periods: history, isPartial } = useJobHistory(equipmentId);
   const periods = history.status === 'ready' ? history.data : [];
   const { visibleItems, showAllButton } = useCappedList(periods, VISIBLE_JOB_COUNT);
 
-  if (history.status === 'loading') return null;
   if (history.status === 'failed') {
     return (
       <Notice
@@ -59,10 +54,17 @@ export function JobHistorySection({ equipmentId }: { equipmentId: string }): Rea
   return (
     <Section
       title="Job history"
-      note="A job that closed before you signed in on this phone is listed once you open it."
+      note={
+        isPartial ? 'Older jobs may be missing until this phone reaches the server.' : undefined
+      }
     >
       <ListGroup>
-        {periods.length === 0 && <ListRow title="No jobs yet" titleColor="muted" />}
+        {periods.length === 0 && (
+          <ListRow
+            title={history.status === 'loading' ? 'Loading…' : 'No jobs yet'}
+            titleColor="muted"
+          />
+        )}
         {visibleItems.map((period) => (
           <JobPeriodRow key={period.job.id} {...period} now={now} />
         ))}

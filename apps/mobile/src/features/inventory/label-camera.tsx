@@ -89,6 +89,6 @@ const useStyles = createThemedStyles((colors) =>
       borderColor: colors.onAccent,
       pointerEvents: 'none',
     },
-    torch: { position: 'absolute', right: SPACING.sm, bottom: SPACING.sm },
+    torch: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
   }),
 );

@@ -1,6 +1,6 @@
 import { isBillableType } from '@drying/domain/equipment';
 import type { ReactElement } from 'react';
-import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { useController, useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { FieldRow } from '../../ui/field-row';
 import { FormTextField } from '../../ui/form-fields';
 import { ListGroup, SwitchRow } from '../../ui/list';
@@ -10,11 +10,11 @@ import type { UnitFormInput } from './unit-form';
 
 /** The fields after a unit's type and serial. Needs a `FormProvider`. */
 export function UnitFormFields(): ReactElement {
-  const { control, formState } = useFormContext<UnitFormInput>();
+  const { control } = useFormContext<UnitFormInput>();
   const type = useWatch({ control, name: 'type' });
   const { field: smartField } = useController({ control, name: 'smart' });
   // A field with an error stays visible after a change of type, so that it can be corrected.
-  const { errors } = formState;
+  const { errors } = useFormState({ control });
   const hasFilterError = Boolean(errors.filter_reminder_hours ?? errors.filter_hours);
   return (
     <>

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { IconTile } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { useIsLargeText } from '../../ui/text-scale';
 import { SPACING } from '../../ui/theme';
 import { EQUIPMENT_TYPE_ICONS } from './equipment-icons';
 
@@ -16,9 +17,10 @@ interface UnitHeadingProps {
 
 /** Opens a screen about one unit. */
 export function UnitHeading({ type, title, subtitle, children }: UnitHeadingProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Row gap="lg" align="flex-start">
-      <IconTile source={EQUIPMENT_TYPE_ICONS[type]} size={64} />
+      {!isLargeText && <IconTile source={EQUIPMENT_TYPE_ICONS[type]} size={64} />}
       <Column isFlexible>
         <Text role="heading" variant="title">
           {title}

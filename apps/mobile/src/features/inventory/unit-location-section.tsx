@@ -1,5 +1,5 @@
+import type { Coordinates } from '@drying/domain/distance';
 import { formatShortDateTime } from '@drying/domain/formatting';
-import type { Row } from '@drying/protocol/tables';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
@@ -9,37 +9,56 @@ import { ListGroup, ListRow } from '../../ui/list';
 import { Section } from '../../ui/section';
 import { useAction } from '../../ui/use-action';
 import { formatCoordinates, getLastPosition } from './describe-unit';
+import type { InventoryItem } from './inventory-items';
 import { LocationPermissionNotice } from './location-permission-notice';
 
 const MAP_HEIGHT = 168;
 
-export function UnitLocationSection({ unit }: { unit: Row<'equipment'> }): ReactElement {
-  const { views, linking, clock } = useServices();
+interface KnownLocation {
+  position: Coordinates;
+  source: string | undefined;
+}
+
+/** The unit's own last position, else the pin of the job that it is on. */
+function findLocation({ unit, job }: InventoryItem, timeZone: string): KnownLocation | null {
   const position = getLastPosition(unit);
-  const openDirections = useAction((coordinates: string) => linking.openDirections(coordinates));
-  const lastContact =
-    unit.last_seen && `Last contact ${formatShortDateTime(unit.last_seen, clock.getTimeZone())}`;
+  if (position) {
+    const lastSeen = unit.last_seen && formatShortDateTime(unit.last_seen, timeZone);
+    return { position, source: lastSeen ? `Last contact ${lastSeen}` : undefined };
+  }
+  if (job === null || job.lat === null || job.lng === null) return null;
+  return { position: { lat: job.lat, lng: job.lng }, source: 'The pin of its job' };
+}
+
+export function UnitLocationSection({ item }: { item: InventoryItem }): ReactElement {
+  const { views, linking, clock } = useServices();
+  const { unit, job } = item;
+  const location = findLocation(item, clock.getTimeZone());
+  const openDirections = useAction((position: Coordinates) => {
+    const isAtJobPin = job !== null && job.address !== '' && getLastPosition(unit) === null;
+    return linking.openDirections(isAtJobPin ? job.address : formatCoordinates(position));
+  });
 
   return (
     <Section title="Last known location">
       <ListGroup>
-        {position && views.Map && (
+        {location && views.Map && (
           <views.Map
             isInteractive={false}
-            pins={[{ ...position, id: unit.id, title: unit.serial, tone: 'primary' }]}
+            pins={[{ ...location.position, id: unit.id, title: unit.serial, tone: 'primary' }]}
             style={{ height: MAP_HEIGHT }}
           />
         )}
-        {position ? (
+        {location ? (
           <ListRow
             icon={views.Map ? undefined : MapPin}
-            title={formatCoordinates(position)}
-            subtitle={lastContact ?? undefined}
+            title={formatCoordinates(location.position)}
+            subtitle={location.source}
             trailing={
               <Button
                 variant="plain"
                 label="Directions"
-                onPress={() => openDirections.run(formatCoordinates(position))}
+                onPress={() => openDirections.run(location.position)}
               />
             }
           />
@@ -51,7 +70,7 @@ export function UnitLocationSection({ unit }: { unit: Row<'equipment'> }): React
             subtitle={
               unit.smart
                 ? 'It is saved each time a phone or a gateway reaches the unit.'
-                : 'Only smart units report one. The job history shows where it was placed.'
+                : 'Only smart units report one. On a job, it takes the job’s pin.'
             }
           />
         )}

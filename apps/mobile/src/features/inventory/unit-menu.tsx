@@ -3,6 +3,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import { useState, type ReactElement } from 'react';
 import { useServices } from '../../platform/services-context';
 import { useSession } from '../../session/hooks';
@@ -13,11 +14,16 @@ import { useAction } from '../../ui/use-action';
 import type { InventoryItem } from './inventory-items';
 import { updateUnit } from './inventory-repository';
 
-/** An admin's actions on one unit. */
-export function UnitMenu({ item: { unit, job } }: { item: InventoryItem }): ReactElement {
+interface UnitMenuProps {
+  item: InventoryItem;
+  isAdmin: boolean;
+}
+
+export function UnitMenu({ item: { unit, job }, isAdmin }: UnitMenuProps): ReactElement {
   const session = useSession();
   const { dialogs } = useServices();
   const [isOpen, setIsOpen] = useState(false);
+  const isRetired = unit.retired_at !== null;
 
   const retire = useAction(async () => {
     const jobNote = job ? ` It stays on ${job.name} until it is picked up.` : '';
@@ -49,14 +55,25 @@ export function UnitMenu({ item: { unit, job } }: { item: InventoryItem }): Reac
           title={unit.serial}
           onClose={() => setIsOpen(false)}
           actions={[
-            {
+            isAdmin && {
               label: 'Edit unit',
               icon: Pencil,
               onPress: () => router.push(`/equipment/${unit.id}/edit`),
             },
-            unit.retired_at === null
-              ? { label: 'Retire unit', icon: Archive, isDestructive: true, onPress: retire.run }
-              : { label: 'Restore unit', icon: ArchiveRestore, onPress: restore.run },
+            {
+              label: 'Print label',
+              icon: QrCode,
+              onPress: () => router.push(`/inventory/labels?equipmentId=${unit.id}`),
+            },
+            isAdmin &&
+              !isRetired && {
+                label: 'Retire unit',
+                icon: Archive,
+                isDestructive: true,
+                onPress: retire.run,
+              },
+            isAdmin &&
+              isRetired && { label: 'Restore unit', icon: ArchiveRestore, onPress: restore.run },
           ]}
         />
       )}

@@ -34,6 +34,7 @@ function UnitStatusRows({
   isAdmin: boolean;
 }): ReactElement {
   const { unit, placement, job } = item;
+  const hasFilterHours = hasFilter(unit.type) && (unit.smart || unit.filter_hours > 0);
   const hasToken = unit.gateway_token_issued_at !== null;
   return (
     <>
@@ -58,7 +59,7 @@ function UnitStatusRows({
           />
         </ListGroup>
       )}
-      {hasFilter(unit.type) && <FilterCard unit={unit} filterHours={unit.filter_hours} />}
+      {hasFilterHours && <FilterCard unit={unit} filterHours={unit.filter_hours} />}
       {unit.battery_pct !== null && (
         <ListGroup>
           <ListRow
@@ -83,9 +84,9 @@ export function UnitScreen(): ReactElement {
   const { unit } = item;
   return (
     <Screen>
-      <ScreenHeader title="Unit">
+      <ScreenHeader title="Unit details">
         <OfflineBadge />
-        {isAdmin && <UnitMenu item={item} />}
+        <UnitMenu item={item} isAdmin={isAdmin} />
       </ScreenHeader>
       <ScreenContent>
         <Card>
@@ -99,8 +100,8 @@ export function UnitScreen(): ReactElement {
           </UnitHeading>
         </Card>
         <UnitStatusRows item={item} isAdmin={isAdmin} />
-        <UnitLocationSection unit={unit} />
-        <JobHistorySection equipmentId={unit.id} />
+        <UnitLocationSection item={item} />
+        <JobHistorySection key={unit.id} equipmentId={unit.id} />
         <UnitDetailsSection unit={unit} />
       </ScreenContent>
       {hasEquipmentControl(unit) && (

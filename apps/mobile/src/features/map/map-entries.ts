@@ -29,9 +29,9 @@ interface Entry {
   position: Coordinates | null;
 }
 
-export type MapEntry =
-  | (Entry & { type: 'job'; plannedJob: PlannedJob; unitCount: number })
-  | (Entry & { type: 'unit'; item: InventoryItem });
+export type JobEntry = Entry & { type: 'job'; plannedJob: PlannedJob; unitCount: number };
+export type UnitEntry = Entry & { type: 'unit'; item: InventoryItem };
+export type MapEntry = JobEntry | UnitEntry;
 
 export interface PinGroup {
   pin: MapPin;

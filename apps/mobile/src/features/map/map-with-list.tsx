@@ -10,8 +10,20 @@ import { SectionHeader } from '../../ui/section';
 import { SyncRefreshControl } from '../../ui/sync-refresh-control';
 import { useIsLargeText } from '../../ui/text-scale';
 import { createThemedStyles, RADII, SPACING } from '../../ui/theme';
+import { formatCoordinates } from '../inventory/describe-unit';
+import { JobEntryRow } from './job-entry-row';
 import { groupEntriesByPin, MAX_PIN_COUNT, type MapEntry } from './map-entries';
-import { MapEntryRow } from './map-entry-row';
+import { UnitEntryRow } from './unit-entry-row';
+
+function MapEntryRow({ entry }: { entry: MapEntry }): ReactElement {
+  const hasMap = useServices().views.Map !== null;
+  const coordinates = hasMap ? null : entry.position && formatCoordinates(entry.position);
+  return entry.type === 'job' ? (
+    <JobEntryRow entry={entry} coordinates={coordinates} />
+  ) : (
+    <UnitEntryRow entry={entry} coordinates={coordinates} />
+  );
+}
 
 interface MapWithListProps {
   entries: MapEntry[];
@@ -36,7 +48,7 @@ export function MapWithList({ entries, listTitle, notice }: MapWithListProps): R
   const header = (
     <Column gap="sm" style={styles.listHeader}>
       {views.Map === null && (
-        <Notice message="The map is not available in this app, so locations are shown as coordinates." />
+        <Notice message="The map is not available on this phone, so locations are shown as coordinates." />
       )}
       {views.Map !== null && groups.length > MAX_PIN_COUNT && (
         <Notice message={`The map shows the first ${MAX_PIN_COUNT} locations of this list.`} />

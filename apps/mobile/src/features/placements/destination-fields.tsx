@@ -1,38 +1,13 @@
 import type { JobRecords } from '@drying/protocol/tables';
 import type { ReactElement } from 'react';
 import { useNow } from '../../session/use-now';
-import { Chip, ChipGroup } from '../../ui/chips';
+import { ChipGroup } from '../../ui/chips';
 import { DateField } from '../../ui/date-field';
 import { Field } from '../../ui/field';
-import { Row } from '../../ui/layout';
-import type { SensorTarget } from './sensor-targets';
-import type { DestinationForm, TargetChoice } from './use-destination';
+import { SensorTargetSection } from './sensor-target-section';
+import type { DestinationForm } from './use-destination';
 
 const NO_ROOM_VALUE = 'none';
-
-interface TargetFieldProps extends TargetChoice {
-  onChange: (target: SensorTarget) => void;
-}
-
-function TargetField({ unit, options, selectedOption, onChange }: TargetFieldProps): ReactElement {
-  const label = `${unit.name} reads`;
-  const hint =
-    options.length === 1 ? 'Add a moisture point to this chamber, then choose it here.' : undefined;
-  return (
-    <Field label={label} hint={hint}>
-      <Row wraps role="radiogroup" aria-label={label}>
-        {options.map((option, index) => (
-          <Chip
-            key={index}
-            label={option.label}
-            isSelected={option === selectedOption}
-            onPress={() => onChange(option.target)}
-          />
-        ))}
-      </Row>
-    </Field>
-  );
-}
 
 interface DestinationFieldsProps {
   records: JobRecords;
@@ -69,13 +44,6 @@ export function DestinationFields({
           />
         </Field>
       )}
-      {form.targetChoices.map((choice) => (
-        <TargetField
-          key={choice.unit.placementId}
-          {...choice}
-          onChange={(target) => form.setTarget(choice.unit.placementId, target)}
-        />
-      ))}
       <DateField
         label={timeLabel}
         mode="datetime"
@@ -84,6 +52,7 @@ export function DestinationFields({
         error={form.timeError ?? undefined}
         onChange={form.setPlacedAt}
       />
+      <SensorTargetSection form={form} />
     </>
   );
 }

@@ -77,7 +77,7 @@ export function InventoryPicker({ jobId, selection, onClose }: InventoryPickerPr
             <EmptyState
               icon={SearchX}
               title={candidates.length === 0 ? 'No units to pick' : 'No units match'}
-              message="Rentals and unlabelled units can be placed as untracked equipment."
+              message="Rentals and unlabeled units can be placed as untracked equipment."
             />
           }
         />

@@ -49,8 +49,8 @@ export function JobEquipmentStep({
     <Screen>
       <StepHeader title="New job" onBack={onBack} stepNumber={2} />
       <ScreenContent>
-        <PlacementAdvice category={category} units={units} />
         <EquipmentScanView scan={selection.scan} />
+        <PlacementAdvice category={category} units={units} />
         <UnitSources jobId={jobId} selection={selection} />
       </ScreenContent>
       <ScreenFooter>

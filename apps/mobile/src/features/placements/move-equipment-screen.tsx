@@ -45,6 +45,7 @@ function MoveForm({ records, checklist, chamber }: MoveFormProps): ReactElement 
   const isChamberChanged = destination.chamber.id !== chamber.id;
   const { category } = getChamberSeverity(records.job, destination.chamber);
   const unitCount = formatCount(units.length, 'unit');
+  const saveLabel = isChamberChanged ? `Move ${unitCount}` : 'Save';
   const save = useAction(async () => {
     await moveUnits(session, selectedPlacements, destination.getDestination());
     const message = `${unitCount} moved to ${destination.chamber.name}`;
@@ -62,7 +63,7 @@ function MoveForm({ records, checklist, chamber }: MoveFormProps): ReactElement 
       </ScreenContent>
       <ScreenFooter>
         <Button
-          label={isChamberChanged ? `Move ${unitCount}` : 'Save'}
+          label={units.length === 0 ? 'Select the units to move' : saveLabel}
           isBusy={save.isRunning}
           isDisabled={units.length === 0 || destination.timeError !== null}
           onPress={save.run}

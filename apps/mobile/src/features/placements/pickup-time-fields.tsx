@@ -1,4 +1,4 @@
-import { formatCount, formatWeekdayTime } from '@drying/domain/formatting';
+import { formatCount, formatShortDateTime } from '@drying/domain/formatting';
 import type { ReactElement } from 'react';
 import { Badge } from '../../ui/badge';
 import { DateField } from '../../ui/date-field';
@@ -25,13 +25,13 @@ export function PickupTimeFields({ pickup }: { pickup: Pickup }): ReactElement {
               key={type}
               role="radio"
               title={title}
-              subtitle={formatWeekdayTime(latestRemovedAt, timeZone)}
+              subtitle={formatShortDateTime(latestRemovedAt, timeZone)}
               value={time.type === type}
               onChange={() => setTime({ type })}
               trailing={
                 <Badge
                   tone={time.type === type ? 'primary' : 'neutral'}
-                  label={`${formatCount(equipmentDays.totalDays, 'day')} in all`}
+                  label={`Job: ${formatCount(equipmentDays.totalDays, 'day')}`}
                 />
               }
             />

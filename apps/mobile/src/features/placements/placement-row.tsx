@@ -1,5 +1,5 @@
 import type { EquipmentDays } from '@drying/domain/equipment-days';
-import { formatWeekdayTime } from '@drying/domain/formatting';
+import { formatShortDateTime } from '@drying/domain/formatting';
 import type { JobRecords, Row as TableRow } from '@drying/protocol/tables';
 import { router } from 'expo-router';
 import Power from 'lucide-react-native/icons/power';
@@ -53,8 +53,8 @@ export function OpenPlacementRow(props: PlacementRowProps): ReactElement {
   const unit = findPlacedUnit(records, placement);
   const hasControl = unit !== undefined && hasEquipmentControl(unit);
   return (
-    <Row style={{ gap: 0, paddingRight: hasControl ? SPACING.sm : 0 }}>
-      <Column isFlexible>
+    <Row style={{ gap: 0 }}>
+      <Column isFlexible style={hasControl && { marginRight: -SPACING.sm }}>
         <ListRow
           icon={EQUIPMENT_TYPE_ICONS[placement.equipment_type]}
           title={getPlacementName(records, placement)}
@@ -69,7 +69,6 @@ export function OpenPlacementRow(props: PlacementRowProps): ReactElement {
       </Column>
       {hasControl && (
         <IconButton
-          variant="tinted"
           icon={SlidersHorizontal}
           label={`Control ${unit.serial}`}
           onPress={() => router.push(`/equipment/${unit.id}/control`)}
@@ -83,7 +82,8 @@ export function EndedPlacementRow(props: PlacementRowProps): ReactElement {
   const { records, placement } = props;
   const { job } = records;
   const removalNote = describeEffectiveRemoval(job, placement);
-  const pickupTime = placement.removed_at && formatWeekdayTime(placement.removed_at, job.time_zone);
+  const pickupTime =
+    placement.removed_at && formatShortDateTime(placement.removed_at, job.time_zone);
   return (
     <ListRow
       icon={EQUIPMENT_TYPE_ICONS[placement.equipment_type]}

@@ -1,4 +1,4 @@
-import { formatNumber, formatRange } from '@drying/domain/formatting';
+import { formatCount, formatNumber, formatRange } from '@drying/domain/formatting';
 import type { EquipmentComparison } from '@drying/domain/recommendations';
 import type { ReactElement } from 'react';
 import { FieldRow } from '../../ui/field-row';
@@ -12,33 +12,33 @@ interface MeterProps {
   minimum: number;
   /** The recommended amount as text. */
   target: string;
-  status: { label: string; color: 'success' | 'warning' | 'muted' };
+  status: { label: string; tone: 'success' | 'warning' | 'primary' };
 }
 
 function Meter({ label, value, minimum, target, status }: MeterProps): ReactElement {
+  const fraction = status.tone === 'warning' ? value / minimum : 1;
   return (
     <Column gap="xs">
-      <Row wraps justify="space-between" style={{ rowGap: 0 }}>
-        <Text variant="caption" color="muted">
-          {label}
-        </Text>
-        <Text variant="captionStrong" color={status.color}>
-          {status.label}
-        </Text>
-      </Row>
-      <Row align="baseline" gap="xs">
+      <Text variant="caption" color="muted">
+        {label}
+      </Text>
+      <Row wraps align="baseline" gap="xs">
         <Text variant="title">{formatNumber(value)}</Text>
         <Text variant="caption" color="muted">{`of ${target}`}</Text>
       </Row>
-      <ProgressBar label={label} color={status.color} fraction={value / Math.max(1, minimum)} />
+      <ProgressBar label={label} color={status.tone} fraction={fraction} />
+      <Text variant="captionStrong" color={status.tone}>
+        {status.label}
+      </Text>
     </Column>
   );
 }
 
 function getStatus(shortage: string | null, surplusCount: number): MeterProps['status'] {
-  if (shortage !== null) return { label: shortage, color: 'warning' };
-  if (surplusCount > 0) return { label: `${surplusCount} extra`, color: 'muted' };
-  return { label: 'Met', color: 'success' };
+  if (shortage !== null) return { label: shortage, tone: 'warning' };
+  if (surplusCount > 0)
+    return { label: `${formatCount(surplusCount, 'unit')} extra`, tone: 'primary' };
+  return { label: 'Enough', tone: 'success' };
 }
 
 /** A chamber's dehumidification and air movers against its recommendation. */
@@ -52,14 +52,18 @@ export function RecommendationMeters({
   const capacity =
     placedCfm > 0 && placedPintsPerDay === 0 && desiccantCfm !== null
       ? { label: 'CFM', value: placedCfm, minimum: desiccantCfm }
-      : { label: 'Pints/day', value: placedPintsPerDay, minimum: pintsPerDay };
+      : {
+          label: placedCfm > 0 ? `Pints/day, with ${formatNumber(placedCfm)} CFM` : 'Pints/day',
+          value: placedPintsPerDay,
+          minimum: pintsPerDay,
+        };
   return (
     <FieldRow>
       <Meter
         {...capacity}
         target={formatNumber(capacity.minimum, 1)}
         status={getStatus(
-          comparison.isCapacityShort ? 'Short' : null,
+          comparison.isCapacityShort ? 'Not enough' : null,
           comparison.surplusDehumidifierCount,
         )}
       />

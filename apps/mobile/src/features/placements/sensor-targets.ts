@@ -10,6 +10,7 @@ export type SensorTarget = Pick<
 
 export interface SensorTargetOption {
   label: string;
+  description?: string;
   target: SensorTarget;
 }
 
@@ -57,11 +58,12 @@ export function listTargetOptions(
   if (type === 'tag_sensor') {
     return [
       ...TAG_AIR_POINTS.map((point) => ({
-        label: AIR_POINT_LABELS[point],
+        label: `${AIR_POINT_LABELS[point]} air`,
         target: createAirTarget(point),
       })),
       ...dehumidifiers.map(({ placementId, name }) => ({
         label: `Clipped to ${name}`,
+        description: 'The air at its outlet',
         target: { ...createAirTarget('outlet'), host_placement_id: placementId },
       })),
     ];
@@ -69,8 +71,9 @@ export function listTargetOptions(
   if (type === 'moisture_sensor') {
     return [
       { label: 'No point yet', target: NO_TARGET },
-      ...moisturePoints.map(({ id, point_number, label }) => ({
-        label: `${point_number} · ${label}`,
+      ...moisturePoints.map(({ id, point_number, label, material }) => ({
+        label: `Point ${point_number}, ${label}`,
+        description: material,
         target: { ...NO_TARGET, moisture_point_id: id },
       })),
     ];
@@ -78,7 +81,7 @@ export function listTargetOptions(
   if (type !== 'dehumidifier' || !isSmart) return [];
   return [
     { label: 'Affected air', target: createAirTarget('affected') },
-    { label: 'Its outlet', target: createAirTarget('outlet') },
+    { label: 'The air at its outlet', target: createAirTarget('outlet') },
     { label: 'Nothing', target: createAirTarget('none') },
   ];
 }

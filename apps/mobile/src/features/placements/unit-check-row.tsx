@@ -12,7 +12,7 @@ interface UnitCheckRowProps {
 
 export function UnitCheckRow({ item, isSelected, onChange }: UnitCheckRowProps): ReactElement {
   const { unit, job } = item;
-  const jobLine = job ? `\n${isSelected ? 'Leaves' : 'On'} ${job.name}` : '';
+  const jobLine = job ? `\n${isSelected ? 'Ends its days on ' : ''}${job.name}` : '';
   return (
     <CheckRow
       title={unit.serial}

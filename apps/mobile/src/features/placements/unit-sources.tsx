@@ -84,7 +84,7 @@ export function UnitSources({ jobId, selection }: UnitSourcesProps): ReactElemen
           <ListRow
             icon={PackagePlus}
             title="Add untracked"
-            subtitle="Rentals and unlabelled units"
+            subtitle="Rentals and unlabeled units"
             onPress={() => setOpenSource('untracked')}
           />
         </ListGroup>
