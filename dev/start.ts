@@ -4,6 +4,7 @@ import path from 'node:path';
 import { systemClock } from '@drying/server/adapters/clock';
 import type { Server } from '@drying/server/server';
 import { uploadDemoLogo } from './demo/demo-logo';
+import { seedMaplePhotos } from './demo/demo-photos';
 import { DEMO_ADMIN, DEMO_TECHNICIAN, seedDemoCompany } from './demo/seed';
 import { GatewaySimulator } from './gateway/gateway-simulator';
 import { startSimulator } from './gateway/run-simulator';
@@ -45,7 +46,9 @@ async function startDevelopment(): Promise<void> {
   });
   const isFirstStart = await isDatabaseEmpty(server);
   if (isFirstStart) {
-    const { admin } = await seedDemoCompany({ url: serverUrl }, { now: new Date() });
+    const now = new Date();
+    const { admin, technician, jobs } = await seedDemoCompany({ url: serverUrl }, { now });
+    await seedMaplePhotos({ server: { url: serverUrl }, user: technician, job: jobs.maple, now });
     await uploadDemoLogo(serverUrl, admin.token);
   }
   await startSimulator(

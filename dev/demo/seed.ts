@@ -8,8 +8,10 @@ import {
   registerCompany,
   type TestUser,
 } from '../../test/support/api-client';
+import { DEMO_COMPANY_NAME } from './demo-evidence';
 import { DEMO_INVENTORY } from './demo-inventory';
 import { DEMO_JOBS, type DemoJobName } from './demo-jobs';
+import { seedClosedJobPhotos } from './demo-photos';
 import { DEMO_NOW, shiftOperationToPresent } from './demo-time';
 import type { JobDescription } from './job-description';
 import { createJobIds, createJobOperations, createOperation, type JobIds } from './job-operations';
@@ -86,7 +88,7 @@ export async function seedDemoCompany(
   const admin = await registerCompany(server, {
     ...DEMO_ADMIN,
     email: emailPrefix + DEMO_ADMIN.email,
-    company_name: 'Acme Dry',
+    company_name: DEMO_COMPANY_NAME,
   });
   const technician = await joinCompany(server, admin, {
     ...DEMO_TECHNICIAN,
@@ -112,6 +114,7 @@ export async function seedDemoCompany(
     jobs[name] = createJobIds(admin.company.id);
     await saveShifted(technician, createJobOperations(DEMO_JOBS[name], jobs[name]));
   }
+  await seedClosedJobPhotos({ server, user: technician, job: jobs.dodge, now });
 
   const powerEvent = {
     job_id: jobs.harbor.id,

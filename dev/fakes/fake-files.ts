@@ -10,6 +10,7 @@ export interface FileStore {
   set(path: FilePath, bytes: FileBytes): Promise<void>;
   delete(path: FilePath): Promise<void>;
   getUri(path: FilePath): string;
+  listPaths(): FilePath[];
 }
 
 export function createFakeFiles(store: FileStore, sendRequest: typeof fetch): Files {
@@ -29,12 +30,14 @@ export function createFakeFiles(store: FileStore, sendRequest: typeof fetch): Fi
       inactivityTimeoutMs,
     );
     signal?.throwIfAborted();
-    signal?.addEventListener('abort', () => controller.abort(signal.reason));
+    const abort = (): void => controller.abort(signal?.reason);
+    signal?.addEventListener('abort', abort);
     const headers = { ...request.headers, authorization: `Bearer ${token}` };
     try {
       return await sendRequest(url, { ...request, headers, signal: controller.signal });
     } finally {
       clearTimeout(timeout);
+      signal?.removeEventListener('abort', abort);
     }
   }
 
@@ -55,6 +58,10 @@ export function createFakeFiles(store: FileStore, sendRequest: typeof fetch): Fi
       await store.delete(sourcePath);
     },
     delete: store.delete,
+    async deleteDirectory(directory) {
+      const paths = store.listPaths().filter((path) => path.startsWith(`${directory}/`));
+      await Promise.all(paths.map(store.delete));
+    },
     async upload(options) {
       const body = getBytes(options.path);
       const headers = { 'content-type': options.contentType };

@@ -1,6 +1,7 @@
 import type { Browser, Locator, Page } from 'playwright-core';
 import { registerCompany, type TestUser } from '../../test/support/api-client';
-import { DEMO_TIME_ZONE } from '../demo/demo-time';
+import { seedMaplePhotos } from '../demo/demo-photos';
+import { DEMO_NOW, DEMO_TIME_ZONE } from '../demo/demo-time';
 import { DEMO_ADMIN, seedDemoCompany, type DemoCompany } from '../demo/seed';
 import type {} from '../preview/preview-handle';
 import type { Scenario, ScenarioContext } from './scenario';
@@ -29,6 +30,8 @@ async function seedAccount(
     return { user: await registerCompany(server, { ...DEMO_ADMIN, company_name: 'Acme Dry' }) };
   }
   const demo = await seedDemoCompany(server);
+  const now = new Date(DEMO_NOW);
+  await seedMaplePhotos({ server, user: demo.technician, job: demo.jobs.maple, now });
   return { demo, user: account === 'technician' ? demo.technician : demo.admin };
 }
 

@@ -9,7 +9,7 @@ import { Section, type SectionProps } from '../document/layout';
 /** Inline blocks, because some print engines split a grid's row across pages. */
 export const PHOTO_STYLES = `
 .photo-day { padding-top: 1.2rem; break-after: avoid; }
-.photos { margin: 0 -0.5rem; }
+.photos { margin: 0 -0.5rem; orphans: 1; widows: 1; }
 .photos figure { display: inline-block; width: 50%; padding: 0.7rem 0.5rem 0.3rem; vertical-align: top; break-inside: avoid; }
 .photos .frame { position: relative; display: block; padding-top: 75%; border-radius: 0.6rem; background: var(--background); overflow: hidden; }
 .photos .frame > * { position: absolute; top: 0; width: 100%; height: 100%; object-fit: contain; }

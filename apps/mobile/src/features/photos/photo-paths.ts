@@ -1,20 +1,15 @@
 import type { PhotoVariant } from '@drying/protocol/photos';
 import type { FilePath } from '../../platform/files';
-
-/** A thumbnail is durable so that offline reports have it. A download can be fetched again. */
-const DIRECTORIES = {
-  original: 'durable/photos',
-  thumbnail: 'durable/thumbnails',
-  download: 'cache/photos',
-} as const;
+import { getUserDirectories } from '../../session/user-directories';
 
 /** `original` is the file that this phone uploads, and `download` a teammate's full-size photo. */
-export type PhotoFileKind = keyof typeof DIRECTORIES;
-export const PHOTO_FILE_KINDS = Object.keys(DIRECTORIES) as PhotoFileKind[];
+export const PHOTO_FILE_KINDS = ['original', 'thumbnail', 'download'] as const;
+type PhotoFileKind = (typeof PHOTO_FILE_KINDS)[number];
 
-/** Users who share a phone each have their own files, as they have their own database. */
+/** A thumbnail is durable so that offline reports have it. A download can be fetched again. */
 export function getPhotoPath(userId: string, photoId: string, kind: PhotoFileKind): FilePath {
-  return `${DIRECTORIES[kind]}/${userId}/${photoId}.jpeg`;
+  const { cache, durable } = getUserDirectories(userId);
+  return `${kind === 'download' ? cache : durable}/photos/${photoId}-${kind}.jpeg`;
 }
 
 export function getPhotoRoute(photoId: string, variant: PhotoVariant = 'full'): string {

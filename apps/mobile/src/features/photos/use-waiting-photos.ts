@@ -13,7 +13,7 @@ function useWaitingPhotos(): WaitingPhoto[] {
     listWaitingPhotos,
     [],
   );
-  return query.status === 'ready' ? query.data : NO_PHOTOS;
+  return query.status === 'ready' && query.data.length > 0 ? query.data : NO_PHOTOS;
 }
 
 /** Without `jobId`, counts the photos of every job. */

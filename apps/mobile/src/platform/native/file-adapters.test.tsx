@@ -263,6 +263,15 @@ describe('images', () => {
     expect(await images.takePhoto()).toBeNull();
   });
 
+  it("returns a library photo's EXIF time", async () => {
+    const assets = [{ uri: 'file:///1.jpg', exif: { DateTimeOriginal: '2026:10:05 14:03:11' } }];
+    nativeImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets });
+
+    expect(await images.pickFromLibrary({ selectionLimit: 1 })).toEqual([
+      { uri: 'file:///1.jpg', exifTime: '2026:10:05 14:03:11' },
+    ]);
+  });
+
   it('returns every image picked from the library', async () => {
     const assets = [{ uri: 'file:///1.jpg' }, { uri: 'file:///2.jpg' }];
     nativeImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets });
