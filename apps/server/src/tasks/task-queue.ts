@@ -11,6 +11,7 @@ export interface TaskPayloads {
   check_overdue_jobs: object;
   check_silent_units: object;
   delete_expired_samples: object;
+  unlock_abandoned_emails: object;
 }
 
 export interface TaskOptions {
