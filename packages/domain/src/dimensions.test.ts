@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { FUZZ_SCALE } from '../../../test/support/fuzz-scale';
 import { formatDimensionInput, parseDimension } from './dimensions';
 import { parseDecimal } from './number-parsing';
 
@@ -79,7 +80,7 @@ describe('parseDimension', () => {
           true,
         );
       }),
-      { seed: 1, numRuns: 2000 },
+      { seed: 1, numRuns: 2000 * FUZZ_SCALE },
     );
   });
 });

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { FUZZ_SCALE } from '../../../test/support/fuzz-scale';
 import {
   createFirmwareChunk,
   decodeReply,
@@ -85,7 +86,7 @@ describe('decodeStatus', () => {
 
       expect([decodeStatus('tag_sensor', value), decodeReply(value)]).toEqual([null, null]);
     });
-    fc.assert(property, { seed: 7, numRuns: 1_000 });
+    fc.assert(property, { seed: 7, numRuns: 1_000 * FUZZ_SCALE });
   });
 
   it('never yields a measurement outside the limits, whatever JSON a field holds', () => {
@@ -97,7 +98,7 @@ describe('decodeStatus', () => {
       expect(temp_f ?? 0).toSatisfy((number) => number >= -20 && number <= 140);
       expect(rh ?? 0).toSatisfy((number) => number >= 0 && number <= 100);
     });
-    fc.assert(property, { seed: 7, numRuns: 2_000 });
+    fc.assert(property, { seed: 7, numRuns: 2_000 * FUZZ_SCALE });
   });
 });
 

@@ -3,6 +3,7 @@ import { ROW_SCHEMAS } from '@drying/protocol/row-schemas';
 import { TABLE_NAMES, TABLES } from '@drying/protocol/tables';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { FUZZ_SCALE } from '../../../../../test/support/fuzz-scale';
 import {
   createDelete,
   createUpsert,
@@ -114,7 +115,7 @@ it('answers every operation of a mutated batch, and stores only valid rows', asy
         }
       },
     ),
-    { seed: SEED, numRuns: 50, endOnFailure: true },
+    { seed: SEED, numRuns: 50 * FUZZ_SCALE, endOnFailure: true },
   );
 
   expect([...outcomes]).toEqual(
@@ -160,6 +161,6 @@ it('answers 200 or 400 to a body of any shape', async () => {
       const { status } = await admin.request('POST', '/sync', requestBody);
       expect([200, 400]).toContain(status);
     }),
-    { seed: SEED, numRuns: 300 },
+    { seed: SEED, numRuns: 300 * FUZZ_SCALE },
   );
 });
