@@ -8,7 +8,7 @@ export const scenarios: Scenario[] = [
       await open('/map');
       await waitForText('5 open jobs');
       await capture('jobs');
-      await press('Birchwood sump failure');
+      await page.getByLabel('Birchwood sump failure', { exact: true }).click();
       await waitForText('At this pin');
       await capture('approximate-pin');
       await page.evaluate(() => (window.preview.device.permissions.location.status = 'denied'));

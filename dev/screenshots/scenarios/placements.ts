@@ -118,7 +118,7 @@ export const scenarios: Scenario[] = [
     async run({ open, demo, press, waitForText, capture }) {
       const { maple } = demo.jobs;
       await open(`/jobs/${maple.id}/placements/${maple.getPlacementId('DH-2231', 'Main floor')}`);
-      await waitForText('Days on job');
+      await waitForText('Days billed');
       await capture('placement');
       await press('Edit times');
       await press('Save times');
@@ -134,6 +134,33 @@ export const scenarios: Scenario[] = [
       await open(`/jobs/${maple.id}/pick-up?${query}`);
       await waitForText('Pickup time');
       await capture('pickup');
+    },
+  },
+  {
+    name: 'very-full',
+    account: 'technician',
+    async run(context) {
+      const { demo, user, press, waitForText, capture } = context;
+      const job_id = demo.jobs.birchwood.id;
+      const placed_at = '2026-10-07T13:00:00.000Z';
+      const name = 'North wing second floor patient rooms and the nurses’ station';
+      const chamber = createOperation('chambers', placed_at, { job_id, name });
+      const placements = Array.from({ length: 200 }, (_, index) =>
+        createOperation('placements', placed_at, {
+          job_id,
+          chamber_id: chamber.payload.id,
+          untracked_unit_id: crypto.randomUUID(),
+          equipment_type: index === 0 ? 'cavity_drying_system' : 'air_mover',
+          placed_at,
+        }),
+      );
+      await user.save(chamber, ...placements);
+      await openEquipmentTab(context, job_id);
+      await waitForText('200 units');
+      await capture('tab-very-full');
+      await press('Pick up');
+      await waitForText('Pick up 200 units');
+      await capture('pickup-very-full');
     },
   },
   {

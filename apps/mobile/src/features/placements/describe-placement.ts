@@ -32,7 +32,7 @@ export function describeSensorTarget(records: JobRecords, placement: Placement):
   }
   if (placement.equipment_type !== 'tag_sensor') return null;
   const host = records.placements.find(({ id }) => id === placement.host_placement_id);
-  if (host) return `Clipped to ${getPlacementName(records, host)}`;
+  if (host?.effective_removed_at === null) return `Clipped to ${getPlacementName(records, host)}`;
   const point = placement.point ?? 'affected';
   return point === 'none' || point === 'outlet' ? null : `${AIR_POINT_LABELS[point]} air`;
 }
@@ -40,6 +40,11 @@ export function describeSensorTarget(records: JobRecords, placement: Placement):
 export function isUnassignedSensor(records: JobRecords, placement: Placement): boolean {
   const isSensor = ['tag_sensor', 'moisture_sensor'].includes(placement.equipment_type);
   return isSensor && describeSensorTarget(records, placement) === null;
+}
+
+/** A report from before the placement, such as from the warehouse, does not count. */
+export function isReportedOff(unit: Row<'equipment'> | undefined, placement: Placement): boolean {
+  return unit?.power === false && unit.last_seen !== null && unit.last_seen >= placement.placed_at;
 }
 
 /** Says why billing ends at another time than the one entered. `placement` must be resolved. */

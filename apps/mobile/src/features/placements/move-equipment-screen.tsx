@@ -18,6 +18,7 @@ import { PlacementChecklistSection } from './placement-checklist-section';
 import { moveUnits } from './placement-repository';
 import { UnavailableScreen } from './unavailable-screen';
 import { useDestination, type ArrivingUnit } from './use-destination';
+import { useFrozenRecords, type FrozenRecords } from './use-frozen-records';
 import { usePlacementChecklist, type PlacementChecklist } from './use-placement-checklist';
 
 function toArrivingUnit(records: JobRecords, placement: Row<'placements'>): ArrivingUnit {
@@ -30,14 +31,13 @@ function toArrivingUnit(records: JobRecords, placement: Row<'placements'>): Arri
   };
 }
 
-interface MoveFormProps {
-  records: JobRecords;
+interface MoveFormProps extends FrozenRecords {
   checklist: PlacementChecklist;
   /** The chamber that the units are in. */
   chamber: Row<'chambers'>;
 }
 
-function MoveForm({ records, checklist, chamber }: MoveFormProps): ReactElement {
+function MoveForm({ records, freezeAndSave, checklist, chamber }: MoveFormProps): ReactElement {
   const session = useSession();
   const { selectedPlacements } = checklist;
   const units = selectedPlacements.map((placement) => toArrivingUnit(records, placement));
@@ -47,7 +47,7 @@ function MoveForm({ records, checklist, chamber }: MoveFormProps): ReactElement 
   const unitCount = formatCount(units.length, 'unit');
   const saveLabel = isChamberChanged ? `Move ${unitCount}` : 'Save';
   const save = useAction(async () => {
-    await moveUnits(session, selectedPlacements, destination.getDestination());
+    await freezeAndSave(() => moveUnits(session, selectedPlacements, destination.getDestination()));
     const message = `${unitCount} moved to ${destination.chamber.name}`;
     showToast('success', isChamberChanged ? message : 'Saved');
     router.dismissTo(`/jobs/${records.job.id}?tab=equipment`);
@@ -57,8 +57,8 @@ function MoveForm({ records, checklist, chamber }: MoveFormProps): ReactElement 
     <Screen>
       <ScreenHeader title="Move equipment" />
       <ScreenContent>
-        {isChamberChanged && <PlacementAdvice category={category} units={units} />}
         <DestinationFields records={records} form={destination} timeLabel="Moved" />
+        {isChamberChanged && <PlacementAdvice category={category} units={units} />}
         <PlacementChecklistSection records={records} checklist={checklist} />
       </ScreenContent>
       <ScreenFooter>
@@ -73,10 +73,12 @@ function MoveForm({ records, checklist, chamber }: MoveFormProps): ReactElement 
   );
 }
 
-function MoveEquipment({ records }: { records: JobRecords }): ReactElement {
+function MoveEquipment(props: { records: JobRecords }): ReactElement {
+  const frozenRecords = useFrozenRecords(props.records);
+  const { records } = frozenRecords;
   const checklist = usePlacementChecklist(records, 'none');
   const chamber = records.chambers.find(({ id }) => id === checklist.placements[0]?.chamber_id);
-  if (chamber) return <MoveForm records={records} checklist={checklist} chamber={chamber} />;
+  if (chamber) return <MoveForm {...frozenRecords} checklist={checklist} chamber={chamber} />;
   const message = 'These units have been moved or picked up.';
   return <UnavailableScreen icon={ArrowRightLeft} title="Nothing to move" message={message} />;
 }

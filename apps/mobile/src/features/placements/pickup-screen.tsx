@@ -15,16 +15,18 @@ import { PickupTimeFields } from './pickup-time-fields';
 import { PlacementChecklistSection } from './placement-checklist-section';
 import { pickUpUnits } from './placement-repository';
 import { UnavailableScreen } from './unavailable-screen';
+import { useFrozenRecords } from './use-frozen-records';
 import { usePickup } from './use-pickup';
 import { usePlacementChecklist } from './use-placement-checklist';
 
-function PickupForm({ records }: { records: JobRecords }): ReactElement {
+function PickupForm(props: { records: JobRecords }): ReactElement {
+  const { records, freezeAndSave } = useFrozenRecords(props.records);
   const session = useSession();
   const checklist = usePlacementChecklist(records, 'all');
   const pickup = usePickup(records, checklist.selectedPlacements);
   const unitCount = checklist.selectedPlacements.length;
   const save = useAction(async () => {
-    await pickUpUnits(session, pickup);
+    await freezeAndSave(() => pickUpUnits(session, pickup));
     showToast('success', `${formatCount(unitCount, 'unit')} picked up`);
     navigateBack();
   });

@@ -19,6 +19,7 @@ import {
   findPlacedUnit,
   getPlacementName,
   getRoomName,
+  isReportedOff,
   isUnassignedSensor,
 } from './describe-placement';
 import { formatBilledDays } from './placed-units';
@@ -42,7 +43,7 @@ function BilledDays({ placement, equipmentDays }: PlacementRowProps): ReactEleme
 function OpenPlacementStatus(props: PlacementRowProps): ReactElement {
   const { records, placement } = props;
   if (isUnassignedSensor(records, placement)) return <Badge tone="warning" label="No point" />;
-  if (findPlacedUnit(records, placement)?.power === false) {
+  if (isReportedOff(findPlacedUnit(records, placement), placement)) {
     return <Badge tone="danger" icon={Power} label="Off" />;
   }
   return <BilledDays {...props} />;

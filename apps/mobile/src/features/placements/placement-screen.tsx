@@ -35,6 +35,7 @@ import { findUnitDays } from './placed-units';
 import { OtherPlacementsSection, TimeEditsSection } from './placement-history';
 import { UndoPlacementButton } from './undo-placement-button';
 import { useCurrentTimestamp } from './use-current-timestamp';
+import { useFrozenRecords } from './use-frozen-records';
 
 interface PlacementProps {
   records: JobRecords;
@@ -64,7 +65,7 @@ function PlacementSummary({ records, placement }: PlacementProps): ReactElement 
       </UnitHeading>
       {unitDays?.isBillable && (
         <StatRow>
-          <Stat label="Days on job" value={formatNumber(unitDays.days)} />
+          <Stat label="Days billed" value={formatNumber(unitDays.days)} />
           <Stat label="Hours" value={formatNumber(unitDays.hours, 1)} />
           {unitDays.lineCode && <Stat label="Line code" value={unitDays.lineCode} />}
         </StatRow>
@@ -140,7 +141,9 @@ function PlacementRows({ records, placement }: PlacementProps): ReactElement {
   );
 }
 
-function PlacementDetail({ records }: { records: JobRecords }): ReactElement {
+function PlacementDetail(props: { records: JobRecords }): ReactElement {
+  const frozenRecords = useFrozenRecords(props.records);
+  const { records } = frozenRecords;
   const { placementId } = useLocalSearchParams<{ placementId: string }>();
   const placements = resolvePlacements(records);
   const placement = placements.find(({ id }) => id === placementId);
@@ -160,7 +163,7 @@ function PlacementDetail({ records }: { records: JobRecords }): ReactElement {
         <OtherPlacementsSection records={records} placements={otherPlacements} />
         <TimeEditsSection records={records} placementId={placement.id} />
         {records.job.completed_at === null && (
-          <UndoPlacementButton records={records} placement={placement} />
+          <UndoPlacementButton {...frozenRecords} placement={placement} />
         )}
       </ScreenContent>
       {placement.effective_removed_at === null && (

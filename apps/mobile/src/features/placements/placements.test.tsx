@@ -251,6 +251,25 @@ describe('a placed unit', () => {
     ]);
   });
 
+  it('marks a tag whose dehumidifier was picked up as having no point', async () => {
+    const { admin, job, addUnit, placeUnit, launch } = await createSite();
+    const host_placement_id = await placeUnit('DH-1', { smart: false });
+    const equipment_id = await addUnit('TG-1', { type: 'tag_sensor' });
+    await saveRow(admin, 'placements', {
+      ...job,
+      equipment_id,
+      host_placement_id,
+      point: 'outlet',
+    });
+    await launch('?tab=equipment');
+
+    await press('Pick up');
+    await press('TG-1');
+    await press('Pick up 1 unit');
+
+    expect(await screen.findByText('No point')).toBeOnTheScreen();
+  });
+
   it('is deleted when its placement is undone', async () => {
     const { admin, placeUnit, launch } = await createSite();
     const phone = await launch(`/placements/${await placeUnit('AM-101')}`);

@@ -22,9 +22,9 @@ function Meter({ label, value, minimum, target, status }: MeterProps): ReactElem
       <Text variant="caption" color="muted">
         {label}
       </Text>
-      <Row wraps align="baseline" gap="xs">
+      <Row wraps align="baseline" style={{ rowGap: 0 }}>
         <Text variant="title">{formatNumber(value)}</Text>
-        <Text variant="caption" color="muted">{`of ${target}`}</Text>
+        <Text variant="caption" color="muted">{`needs ${target}`}</Text>
       </Row>
       <ProgressBar label={label} color={status.tone} fraction={fraction} />
       <Text variant="captionStrong" color={status.tone}>

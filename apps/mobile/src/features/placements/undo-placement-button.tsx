@@ -1,4 +1,4 @@
-import type { JobRecords, Row } from '@drying/protocol/tables';
+import type { Row } from '@drying/protocol/tables';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useServices } from '../../platform/services-context';
@@ -10,15 +10,16 @@ import { useAction } from '../../ui/use-action';
 import { getChamberName, getPlacementName } from './describe-placement';
 import { findMoveOrigin } from './placement-changes';
 import { undoPlacement } from './placement-repository';
+import type { FrozenRecords } from './use-frozen-records';
 
-interface UndoPlacementButtonProps {
-  records: JobRecords;
+interface UndoPlacementButtonProps extends FrozenRecords {
   placement: Row<'placements'>;
 }
 
 /** Renders nothing for a placement that has readings, which cannot be deleted. */
 export function UndoPlacementButton({
   records,
+  freezeAndSave,
   placement,
 }: UndoPlacementButtonProps): ReactElement | null {
   const session = useSession();
@@ -36,7 +37,7 @@ export function UndoPlacementButton({
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await undoPlacement(session, records, placement);
+    await freezeAndSave(() => undoPlacement(session, records, placement));
     showToast('success', origin ? 'Move undone' : 'Placement undone');
     navigateBack();
   });
