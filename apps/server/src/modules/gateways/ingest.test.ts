@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createDelete, joinCompany, sendRequest } from '../../../../../test/support/api-client';
+import { FUZZ_SCALE } from '../../../../../test/support/fuzz-scale';
 import {
   createGatewaySite,
   GATEWAY_SERIAL,
@@ -13,6 +14,7 @@ import { startTestServer } from '../../../../../test/support/test-server';
 import { useTestServer } from '../../../../../test/support/use-test-server';
 import { TASK_HANDLERS } from '../../tasks/task-list';
 
+const RATE_LIMIT_INTERVAL = { seconds: 3 };
 const NOW = '2026-10-07T20:00:00.000Z';
 
 const server = await useTestServer();
@@ -253,9 +255,10 @@ describe('POST /ingest', () => {
     );
     await fc.assert(
       fc.asyncProperty(body, async (values) => {
+        server.clock.advance(RATE_LIMIT_INTERVAL);
         expect([200, 400]).toContain((await site.post(values)).status);
       }),
-      { seed: 4, numRuns: 200 },
+      { seed: 4, numRuns: 200 * FUZZ_SCALE },
     );
   });
 });
@@ -438,9 +441,10 @@ describe('POST /ingest/ruuvi', () => {
     );
     await fc.assert(
       fc.asyncProperty(fc.array(tag, { maxLength: 4 }), fc.string(), async (tags, coordinates) => {
+        server.clock.advance(RATE_LIMIT_INTERVAL);
         expect((await postTags({ ...tags }, { coordinates })).status).toBe(200);
       }),
-      { seed: 4, numRuns: 100 },
+      { seed: 4, numRuns: 100 * FUZZ_SCALE },
     );
   });
 });
