@@ -23,6 +23,7 @@ export async function openBrowserFileStore(): Promise<FileStore> {
   return {
     get: (path) => files.get(path)?.bytes,
     getUri: (path) => files.get(path)?.uri ?? 'data:,',
+    listPaths: () => [...files.keys()] as FilePath[],
     async set(path, bytes) {
       await cache.put(getCacheKey(path), new Response(bytes));
       addFile(path, bytes);

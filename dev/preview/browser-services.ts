@@ -1,5 +1,5 @@
 import type { Services } from '@drying/mobile/src/platform/services';
-import { openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { v4 as createRandomUuid } from 'uuid';
 import type { FakeDevice } from '../fakes/fake-device';
 import { createFakeFiles } from '../fakes/fake-files';
@@ -65,7 +65,7 @@ export async function createBrowserServices(
     },
     sharing: createBrowserSharing(files),
     splashScreen: { hide: doNothing },
-    sqlite: { openDatabaseAsync },
+    sqlite: { openDatabaseAsync, deleteDatabaseAsync },
     views: { Map: DrawnMap, Chart, HtmlView, DateTimePicker, BarcodeScanner },
   };
 }

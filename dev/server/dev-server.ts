@@ -3,6 +3,7 @@ import type { Clock } from '@drying/server/adapters/clock';
 import type { Mailer } from '@drying/server/adapters/mailer';
 import { createDiskMediaStorage } from '@drying/server/adapters/media-storage';
 import type { App } from '@drying/server/http/app';
+import { createBundledGeocoder } from '@drying/server/modules/geocoding/bundled-geocoder';
 import { createServer, type Server } from '@drying/server/server';
 import { publishDemoFirmware } from '../equipment/demo-firmware';
 import type { GatewaySimulator } from '../gateway/gateway-simulator';
@@ -43,6 +44,7 @@ export async function startDevServer(options: DevServerOptions): Promise<Server>
     ...dependencies,
     sessionSecret: SESSION_SECRET,
     mediaStorage: createDiskMediaStorage(mediaDirectory),
+    createGeocoder: createBundledGeocoder,
     logLevel: 'warn',
   });
   await publishDemoFirmware(server.context.database);

@@ -52,6 +52,7 @@ export function createFakeHardware(directory: string, serviceOverrides: Partial<
     {
       get: (path) => fileContents.get(path),
       getUri: (path) => `file:///${path}`,
+      listPaths: () => [...fileContents.keys()],
       delete: async (path) => void fileContents.delete(path),
       async set(path, bytes) {
         if (settings.isDiskFull) throw new DiskFullError(path);

@@ -39,5 +39,6 @@ export function createNodeSqlite(directory: string = createTemporaryDirectory())
   mkdirSync(directory, { recursive: true });
   return {
     openDatabaseAsync: async (databaseName) => openConnection(join(directory, databaseName)),
+    deleteDatabaseAsync: async (databaseName) => rmSync(join(directory, databaseName)),
   };
 }

@@ -18,6 +18,7 @@ export function createPhotoPhone(phone: TestPhone) {
       get: (path) => fileContents.get(path),
       listPaths: () => [...fileContents.keys()],
       getUri: (path) => path,
+      listPaths: () => [...fileContents.keys()],
       set: async (path, bytes) => void fileContents.set(path, bytes),
       delete: async (path) => void fileContents.delete(path),
     },

@@ -54,6 +54,8 @@ export class TestPhone {
       createId: randomUUID,
       clock: { now: () => clock.now(), getTimeZone: () => 'America/Chicago' },
       sqlite: createNodeSqlite(this.directory),
+      // This phone stores no files.
+      files: { deleteDirectory: async () => undefined },
       secureStorage: options.secureStorage ?? createMemorySecureStorage(),
       network: { onReconnect: (listener) => addListener(this.reconnectListeners, listener) },
       appState: {

@@ -8,6 +8,7 @@ import { createDiskMediaStorage } from '@drying/server/adapters/media-storage';
 import type { ServerContext, ServerDependencies } from '@drying/server/context';
 import { createServer, type Server } from '@drying/server/server';
 import { Duration, type DurationLike } from 'luxon';
+import { FakeGeocoder } from './fake-geocoder';
 import { startMailSink, type MailSink } from './mail-sink';
 import { createTestDatabase } from './test-database';
 
@@ -95,6 +96,7 @@ export async function startTestServer(
       from: 'server@example.com',
     }),
     mediaStorage: createDiskMediaStorage(mediaDirectory),
+    createGeocoder: () => new FakeGeocoder(),
     logLevel: 'error',
     ...overrides,
   };

@@ -187,6 +187,7 @@ const ROUTE_ACCESS: Record<string, RouteAccess> = {
       return { path: `${new URL(body.url).pathname}/photos/${photoId}` };
     },
   },
+  'GET /company/export': { expected: [401, 401, 200, 403, 200] },
   'GET /geocode': {
     expected: [401, 401, 200, 200, 200],
     createRequest: () => ({ path: `/geocode?address=${encodeURIComponent(STREET_ADDRESS)}` }),

@@ -1,6 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type pg from 'pg';
 import type { Clock } from './adapters/clock';
+import type { Geocoder } from './adapters/geocoder';
 import type { Mailer } from './adapters/mailer';
 import type { MediaStorage } from './adapters/media-storage';
 import type { CompanyChangeFeed } from './database/company-changes';
@@ -17,6 +18,7 @@ export interface ServerDependencies {
   clock: Clock;
   mailer: Mailer;
   mediaStorage: MediaStorage;
+  createGeocoder(database: Database): Geocoder;
   logLevel: 'info' | 'warn' | 'error' | 'silent';
   /** Receives the JSON log lines. Defaults to standard output. */
   logStream?: { write(line: string): void };

@@ -5,6 +5,7 @@ import { createSmtpMailer } from './adapters/mailer';
 import { createDiskMediaStorage } from './adapters/media-storage';
 import { ConfigurationError, readConfiguration } from './configuration';
 import { describeError } from './describe-error';
+import { createBundledGeocoder } from './modules/geocoding/bundled-geocoder';
 import { createServer } from './server';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
@@ -26,6 +27,7 @@ async function startServer(): Promise<void> {
     clock: systemClock,
     mailer: createSmtpMailer(smtp),
     mediaStorage: createDiskMediaStorage(mediaDirectory),
+    createGeocoder: createBundledGeocoder,
     logLevel: 'info',
   });
   await server.app.listen({ host, port });

@@ -3,6 +3,7 @@ import type { App } from './http/app';
 import { registerAccountRoutes } from './modules/accounts/account-routes';
 import { registerAlertRoutes } from './modules/alerts/alert-routes';
 import { registerEquipmentRoutes } from './modules/equipment/equipment-routes';
+import { registerCompanyExportRoutes } from './modules/company-export/export-routes';
 import { registerFirmwareRoutes } from './modules/firmware/firmware-routes';
 import { registerGatewayRoutes } from './modules/gateways/gateway-routes';
 import { registerGeocodingRoutes } from './modules/geocoding/geocoding-routes';
@@ -29,5 +30,6 @@ export const ROUTE_MODULES: RouteModule[] = [
   registerPublicLogRoutes,
   registerLogoRoutes,
   registerGeocodingRoutes,
+  registerCompanyExportRoutes,
   registerPhotoRoutes,
 ];

@@ -8,6 +8,11 @@ const BYTE_ORDER_MARK = '\uFEFF';
 const FORMULA_PATTERN = /^(\s*[=+\-@]|[\t\r])/;
 
 /** Text that a spreadsheet would run as a formula gets an apostrophe. Numbers stay numbers. */
+export function toCsvLines(rows: CsvCell[][]): string {
+  return `${Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
+}
+
+/** A whole file, or the start of one that `toCsvLines` continues. */
 export function toCsv(rows: CsvCell[][]): string {
-  return `${BYTE_ORDER_MARK}${Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
+  return BYTE_ORDER_MARK + toCsvLines(rows);
 }

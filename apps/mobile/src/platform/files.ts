@@ -39,6 +39,8 @@ export interface Files {
   move(sourcePath: FilePath, destinationPath: FilePath): Promise<void>;
   /** Does nothing when the file is absent. */
   delete(path: FilePath): Promise<void>;
+  /** Deletes every file under `path`. Does nothing when the directory is absent. */
+  deleteDirectory(path: FilePath): Promise<void>;
   /** Sends the file as the body of a PUT. Resolves for any HTTP status. */
   upload(options: TransferOptions & { contentType: string }): Promise<TransferResponse>;
   /** Resolves for any HTTP status. `path` changes only after a complete 2xx response. */

@@ -10,4 +10,6 @@ export interface SqliteConnection {
 
 export interface Sqlite {
   openDatabaseAsync(databaseName: string): Promise<SqliteConnection>;
+  /** The database must exist and be closed. */
+  deleteDatabaseAsync(databaseName: string): Promise<void>;
 }

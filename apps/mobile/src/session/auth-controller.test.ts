@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { registerCompany } from '../../../../test/support/api-client';
 import { savePhoneJob } from '../../../../test/support/phone-changes';
@@ -35,6 +36,15 @@ describe('session', () => {
       pendingCount: 1,
       isFirstPullComplete: true,
     });
+  });
+
+  it("leaves no database file after the account's deletion", async () => {
+    const { admin, phone } = await createAdminPhone();
+    await savePhoneJob(phone);
+
+    await phone.auth.deleteAccount({ password: admin.password });
+
+    expect(readdirSync(phone.directory)).toEqual([]);
   });
 
   it('stays signed out after a sign-out and a restart', async () => {

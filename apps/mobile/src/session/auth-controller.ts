@@ -17,6 +17,7 @@ import {
   storeCredentials,
   type Credentials,
 } from './credentials';
+import { eraseUserData, type EraseServices } from './erase-user-data';
 import { openSession, type Session, type SessionServices } from './session';
 
 export type AuthState =
@@ -28,7 +29,9 @@ export type AuthState =
   | { status: 'failed'; error: unknown };
 
 export interface AuthOptions {
-  services: SessionServices & Pick<Services, 'serverUrl' | 'fetch' | 'secureStorage'>;
+  services: SessionServices &
+    EraseServices &
+    Pick<Services, 'serverUrl' | 'fetch' | 'secureStorage'>;
   /** Starts what runs by itself while a session lasts, and returns the function that stops it. */
   startSessionTasks(session: Session, auth: AuthController): () => void;
   requestTimeoutMs?: number;
@@ -105,11 +108,15 @@ export class AuthController {
     });
   }
 
+  /** Also erases what the phone holds for the user, since nobody can sign in as them again. */
   deleteAccount(body: DeleteAccountRequest): Promise<void> {
     return this.runExclusively(async () => {
-      await authApi.deleteAccount(this.getSession().api, body);
+      const { api, user } = this.getSession();
+      await authApi.deleteAccount(api, body);
       await this.endSession(null);
       await deleteCredentials(this.options.services.secureStorage);
+      await this.closeLastSession();
+      await eraseUserData(this.options.services, user.id);
     });
   }
 

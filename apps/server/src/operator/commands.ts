@@ -3,6 +3,7 @@ import {
   PUBLISH_FIRMWARE_COMMAND,
   WITHDRAW_FIRMWARE_COMMAND,
 } from '../modules/firmware/firmware-commands';
+import { IMPORT_ADDRESSES_COMMAND } from '../modules/geocoding/geocoding-commands';
 import { replaceSyncEpoch } from '../modules/sync/sync-repository';
 
 export interface OperatorCommand {
@@ -21,6 +22,7 @@ export const OPERATOR_COMMANDS: OperatorCommand[] = [
     description: 'Run after restoring a backup, so that phones upload what the backup lacks.',
     run: async ({ database }) => `sync_epoch is now ${await replaceSyncEpoch(database)}`,
   },
+  IMPORT_ADDRESSES_COMMAND,
   PUBLISH_FIRMWARE_COMMAND,
   WITHDRAW_FIRMWARE_COMMAND,
 ];

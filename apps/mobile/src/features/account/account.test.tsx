@@ -5,6 +5,7 @@ import { saveJob } from '../../../../../test/support/job-operations';
 import { typeValues } from '../../../../../test/support/keypad';
 import { createCompany, createPhone, launchApp } from '../../../../../test/support/render-app';
 import { server } from '../../../../../test/support/server-process';
+import { getUserDirectories } from '../../session/user-directories';
 
 const EMPTY_JOBS_TEXT = 'No jobs yet — create your first job.';
 
@@ -119,6 +120,23 @@ describe('the account', () => {
     expect(
       (await sendRequest(server, 'POST', '/auth/login', { body: { email, password } })).status,
     ).toBe(401);
+  });
+
+  it("takes the user's photos off the phone when it is deleted, and no other user's", async () => {
+    const admin = await createCompany();
+    const phone = await launchApp(admin, '/account/delete');
+    const { files } = phone.services;
+    const [ownPath, otherPath] = [admin.user.id, 'other-user'].map(
+      (userId) => `${getUserDirectories(userId).durable}/photos/1.jpeg`,
+    );
+    await Promise.all([files.write(ownPath, 'own'), files.write(otherPath, 'other')]);
+
+    await fill('Password', admin.password);
+    await press('Delete my account');
+    await phone.answerDialog('Delete');
+
+    await screen.findByText('Your account was deleted');
+    expect([await files.exists(ownPath), await files.exists(otherPath)]).toEqual([false, true]);
   });
 });
 

@@ -6,6 +6,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Phone from 'lucide-react-native/icons/phone';
 import Shield from 'lucide-react-native/icons/shield';
@@ -16,6 +17,7 @@ import { useState, type ReactElement } from 'react';
 import { useCurrentUser } from '../../session/hooks';
 import { ActionMenu } from '../../ui/action-menu';
 import { IconButton } from '../../ui/button';
+import { describeLocation } from '../job-location/location-descriptions';
 import { useJobActions } from './use-job-actions';
 
 /** The header controls of Job detail: call, photos and the menu. */
@@ -55,6 +57,12 @@ export function JobMenu({ records }: { records: JobRecords }): ReactElement {
                 .filter(Boolean)
                 .join(' · '),
               onPress: openScreen('claim'),
+            },
+            {
+              icon: MapPin,
+              label: 'Job location',
+              subtitle: describeLocation(job).title,
+              onPress: openScreen('location'),
             },
             { icon: Signature, label: 'Signatures', onPress: openScreen('signatures') },
             {

@@ -1,3 +1,4 @@
+import { getStalePinValues } from '@drying/domain/job-location';
 import type { UpdateValues } from '@drying/protocol/tables';
 import { deleteRow, insertRow, updateRow, type Change } from '../../database/changes';
 import type { Session } from '../../session/session';
@@ -29,7 +30,9 @@ export async function updateJob(
   jobId: string,
   values: UpdateValues<'jobs'>,
 ): Promise<void> {
-  await database.save([updateRow('jobs', jobId, values)]);
+  const job = await database.getRow('jobs', jobId);
+  const stalePinValues = job && getStalePinValues(job, values.address);
+  await database.save([updateRow('jobs', jobId, { ...stalePinValues, ...values })]);
 }
 
 export async function deleteJob({ database }: Session, jobId: string): Promise<void> {

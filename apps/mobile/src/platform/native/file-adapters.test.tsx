@@ -72,6 +72,14 @@ describe('files', () => {
     expect(await files.readText('durable/logo')).toBe('new');
   });
 
+  it('deletes a directory with the files under it', async () => {
+    await files.write('durable/users/1/photos/a.jpeg', 'wet');
+
+    await files.deleteDirectory('durable/users/1');
+
+    expect(await files.exists('durable/users/1/photos/a.jpeg')).toBe(false);
+  });
+
   it('ignores the deletion of an absent file', async () => {
     await expect(files.delete('durable/absent')).resolves.toBeUndefined();
   });

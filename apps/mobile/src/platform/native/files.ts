@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { FileMode, type File } from 'expo-file-system';
 import type { FilePath, Files, TransferOptions, TransferResponse } from '../files';
 import { runWithInactivityTimeout } from './inactivity-timeout';
-import { deleteIfPresent, detectDiskFull, getFile, moveToPath } from './storage';
+import { deleteIfPresent, detectDiskFull, getDirectory, getFile, moveToPath } from './storage';
 
 /** Has `write` fill a temporary file first, so that `path` never holds partial content. */
 async function replaceFile(path: FilePath, write: (file: File) => Promise<void>): Promise<void> {
@@ -71,6 +71,7 @@ export function createNativeFiles(): Files {
     readText: async (path) => getFile(path).text(),
     move: async (sourcePath, destinationPath) => moveToPath(getFile(sourcePath), destinationPath),
     delete: async (path) => deleteIfPresent(getFile(path)),
+    deleteDirectory: async (path) => deleteIfPresent(getDirectory(path)),
     upload: uploadFile,
     download: downloadFile,
   };

@@ -1,4 +1,4 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import type { Sqlite } from '../sqlite';
 
 export function createNativeSqlite(): Sqlite {
@@ -7,5 +7,6 @@ export function createNativeSqlite(): Sqlite {
   return {
     openDatabaseAsync: (databaseName) =>
       openDatabaseAsync(databaseName, { useNewConnection: true }),
+    deleteDatabaseAsync,
   };
 }

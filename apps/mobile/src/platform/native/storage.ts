@@ -1,19 +1,27 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { DiskFullError, type FilePath } from '../files';
 
 /** A write that fails with less free space than this is attributed to a full disk. */
 const DISK_FULL_THRESHOLD_BYTES = 20_000_000;
 
-export function getFile(path: FilePath): File {
+function resolvePath(path: FilePath): [Directory, ...string[]] {
   const [root, ...segments] = path.split('/');
   if (segments.includes('..')) {
     throw new RangeError(`path must not contain a ".." segment, received "${path}"`);
   }
-  return new File(root === 'durable' ? Paths.document : Paths.cache, ...segments);
+  return [root === 'durable' ? Paths.document : Paths.cache, ...segments];
 }
 
-export function deleteIfPresent(file: File): void {
-  if (file.exists) file.delete();
+export function getFile(path: FilePath): File {
+  return new File(...resolvePath(path));
+}
+
+export function getDirectory(path: FilePath): Directory {
+  return new Directory(...resolvePath(path));
+}
+
+export function deleteIfPresent(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
 }
 
 /**

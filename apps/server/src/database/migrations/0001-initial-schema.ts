@@ -73,6 +73,17 @@ CREATE TABLE firmware_releases (
 );
 CREATE UNIQUE INDEX ON firmware_releases (lower(model), version);
 
+-- Shared by all companies.
+CREATE TABLE street_addresses (
+  address_key text COLLATE "C" NOT NULL,
+  lat double precision NOT NULL,
+  lng double precision NOT NULL,
+  postal_code text NOT NULL,
+  city_key text NOT NULL,
+  imported_at timestamptz NOT NULL DEFAULT now(),
+  PRIMARY KEY (address_key, lat, lng)
+);
+
 CREATE TABLE companies (${SYNC_COLUMNS},
   name text NOT NULL,
   phone text NOT NULL,

@@ -10,6 +10,7 @@ import {
   setFieldVersions,
 } from '../../database/field-versions';
 import type { Member } from '../accounts/authentication';
+import { resolveJobLocationConflict } from './job-location-conflicts';
 import { Rejection, type Operation } from './operation';
 import { isAppendOnly, requirePermission } from './permissions';
 import { REFERENCES_BY_TABLE } from './references';
@@ -138,7 +139,9 @@ function applyUpdate(
   const version = createVersion(updatedAt, operation.id);
   const winningValues = Object.fromEntries(
     Object.entries(values).filter(
-      ([field]) => operation.isClamped || isLatestVersion(previous.field_versions, field, version),
+      ([field]) =>
+        (table === 'jobs' ? resolveJobLocationConflict(field, values, previous) : undefined) ??
+        (operation.isClamped || isLatestVersion(previous.field_versions, field, version)),
     ),
   );
   const row: AnyRow = {

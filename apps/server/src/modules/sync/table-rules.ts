@@ -1,4 +1,5 @@
 /** The rules that one table adds to those that its declaration states. */
+import { getStalePinValues } from '@drying/domain/job-location';
 import { createAlertRuleId, createEquipmentId } from '@drying/domain/identifiers';
 import { isInRange, MOISTURE_RANGES } from '@drying/domain/limits';
 import { getNextPointNumber } from '@drying/domain/moisture-progress';
@@ -58,9 +59,17 @@ function applyEquipmentRule({ operation, member, previous, row }: Write<'equipme
   }
 }
 
-function applyJobRule({ operation, member, rows, previous }: Write<'jobs'>): Partial<Row<'jobs'>> {
+function applyJobRule({
+  operation,
+  member,
+  rows,
+  previous,
+  row,
+}: Write<'jobs'>): Partial<Row<'jobs'>> {
+  // An update that brings its own position keeps it.
+  if (previous) return 'lat' in operation.payload ? {} : getStalePinValues(previous, row.address);
   const company = rows.get('companies', member.companyId);
-  if (previous || !company || 'billing_rule' in operation.payload) return {};
+  if (!company || 'billing_rule' in operation.payload) return {};
   return { billing_rule: company.billing_rule };
 }
 

@@ -1,0 +1,1 @@
+export { CompanyExportScreen as default } from '../../../features/company-export/company-export-screen';

@@ -1,0 +1,1 @@
+export { InventoryExportScreen as default } from '../../../features/inventory-files/export-screen';

@@ -1,0 +1,1 @@
+export { JobLocationScreen as default } from '../../../../features/job-location/job-location-screen';

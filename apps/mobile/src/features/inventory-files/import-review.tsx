@@ -1,0 +1,114 @@
+import { groupBy } from '@drying/domain/collections';
+import { formatCount, formatList, formatNumber } from '@drying/domain/formatting';
+import { FlashList } from '@shopify/flash-list';
+import Check from 'lucide-react-native/icons/check';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { ChipGroup } from '../../ui/chips';
+import { Headline } from '../../ui/headline';
+import type { IconSource } from '../../ui/icon';
+import { Column } from '../../ui/layout';
+import { ListCell, ListRow } from '../../ui/list';
+import { LIST_CONTENT_STYLE } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { SPACING, type Tone } from '../../ui/theme';
+import { describePlannedRow } from './describe-planned-row';
+import type { ImportOutcome, PlannedRow } from './import-plan';
+import { listIgnoredHeaders } from './inventory-table';
+import type { ImportPreview } from './use-inventory-import';
+
+const MAX_SHOWN_SERIAL_LENGTH = 60;
+const MAX_SHOWN_HEADER_COUNT = 12;
+
+/** In the order in which they need attention. */
+const OUTCOME_STYLES: Record<ImportOutcome, { icon: IconSource; tone: Tone }> = {
+  refused: { icon: TriangleAlert, tone: 'danger' },
+  updated: { icon: Pencil, tone: 'primary' },
+  added: { icon: Plus, tone: 'success' },
+  unchanged: { icon: Check, tone: 'neutral' },
+};
+const OUTCOMES = Object.keys(OUTCOME_STYLES) as ImportOutcome[];
+
+export function countChanges(rows: PlannedRow[]): number {
+  return rows.filter(({ outcome }) => outcome === 'added' || outcome === 'updated').length;
+}
+
+function describeIgnoredColumns({ table }: ImportPreview): string {
+  const headers = listIgnoredHeaders(table);
+  if (headers.length === 0) return '';
+  const names = headers.length > MAX_SHOWN_HEADER_COUNT ? [formatNumber(headers.length)] : headers;
+  return `\nColumns not imported: ${formatList(names)}`;
+}
+
+function getTitle(rows: PlannedRow[], isSaved: boolean): string {
+  const changeCount = countChanges(rows);
+  if (isSaved) return `${formatCount(changeCount, 'unit')} imported`;
+  if (changeCount > 0) return `${formatCount(changeCount, 'unit')} ready to import`;
+  const hasRefusals = rows.some(({ outcome }) => outcome === 'refused');
+  return hasRefusals ? 'Nothing to import' : 'Already up to date';
+}
+
+interface ImportReviewProps {
+  preview: ImportPreview;
+  isSaved: boolean;
+}
+
+/** The file's rows by outcome, before and after the import. */
+export function ImportReview({ preview, isSaved }: ImportReviewProps): ReactElement {
+  const { fileName, rows } = preview;
+  const rowsByOutcome = useMemo(() => groupBy(rows, (row) => row.outcome), [rows]);
+  const [chosenOutcome, setChosenOutcome] = useState<ImportOutcome | null>(null);
+  const outcomes = OUTCOMES.filter((outcome) => rowsByOutcome.has(outcome));
+  const shownOutcome = outcomes.find((outcome) => outcome === chosenOutcome) ?? outcomes[0];
+  const shownRows = (shownOutcome && rowsByOutcome.get(shownOutcome)) ?? [];
+
+  const header = (
+    <Column gap="md" style={styles.header}>
+      <Headline
+        title={getTitle(rows, isSaved)}
+        detail={`${fileName} · ${formatCount(rows.length, 'row')}${describeIgnoredColumns(preview)}`}
+      />
+      <ChipGroup
+        label="Rows to show"
+        value={shownOutcome ?? null}
+        onChange={setChosenOutcome}
+        options={outcomes.map((outcome) => ({
+          value: outcome,
+          label: `${formatNumber(rowsByOutcome.get(outcome)?.length ?? 0)} ${outcome === 'added' ? 'new' : outcome}`,
+        }))}
+      />
+      {shownOutcome === 'refused' && (
+        <Text variant="caption" color="muted">
+          These rows are left out. Fix them and import the file again: no unit is added twice.
+        </Text>
+      )}
+    </Column>
+  );
+
+  return (
+    <FlashList
+      data={shownRows}
+      keyExtractor={({ rowNumber }) => String(rowNumber)}
+      ListHeaderComponent={header}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={LIST_CONTENT_STYLE}
+      renderItem={({ item: row, index }) => (
+        <ListCell isFirst={index === 0} isLast={index === shownRows.length - 1}>
+          <ListRow
+            {...OUTCOME_STYLES[row.outcome]}
+            title={row.serial.slice(0, MAX_SHOWN_SERIAL_LENGTH) || 'No serial'}
+            subtitle={describePlannedRow(row)}
+            trailing={
+              <Text variant="caption" color="muted" isTabular>{`Row ${row.rowNumber}`}</Text>
+            }
+          />
+        </ListCell>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingBottom: SPACING.md } });
