@@ -1,4 +1,6 @@
+import { auditJob } from '@drying/domain/audit/audit-job';
 import { afterAll, beforeAll, expect, it } from 'vitest';
+import { createJobRecords } from '../../test/support/rows';
 import { startTestServer, type TestServer } from '../../test/support/test-server';
 import { seedDemoCompany, type DemoCompany } from './seed';
 
@@ -42,4 +44,12 @@ it('leaves alert emails enabled', async () => {
   const { users } = await demo.admin.pull();
 
   expect(users.map((user) => user.email_alerts_enabled)).toEqual([true, true]);
+});
+
+it('seeds a completed job with no audit finding', async () => {
+  const { id } = demo.jobs.dodge;
+  const { jobs, ...rows } = await demo.admin.pull(id);
+  const records = createJobRecords({ ...rows, job: jobs.find((job) => job.id === id) });
+
+  expect(auditJob(records, { now: new Date(EARLY_MORNING).toISOString() }).findings).toEqual([]);
 });

@@ -8,8 +8,8 @@ import { type AuditContext, formatShortList } from './audit-context';
 import type { AuditFinding, AuditStatement, CheckResult } from './audit-types';
 
 const MISSING_SIGNATURE_STATEMENTS: Record<SignatureKind, AuditStatement> = {
-  authorization: { title: 'No work authorization', detail: 'Signed before work starts' },
-  completion: { title: 'No completion signature', detail: 'Signed when drying is done' },
+  authorization: { title: 'No work authorization', detail: 'Due before work starts' },
+  completion: { title: 'No completion signature', detail: 'Due when drying is done' },
 };
 
 export function checkOpenPlacements(context: AuditContext): CheckResult {
@@ -37,7 +37,7 @@ export function checkClaimDetails({ records: { job } }: AuditContext): CheckResu
     findings.push({
       type: 'missing_loss_date',
       title: 'No date of loss',
-      detail: 'When the water damage happened',
+      detail: 'Carriers ask for it',
       remedy: { type: 'edit_claim' },
     });
   }

@@ -1,10 +1,11 @@
-import { formatCount, formatWeekdayTime } from '@drying/domain/formatting';
+import { formatCount, formatShortDateTime } from '@drying/domain/formatting';
 import { getOpenPlacements } from '@drying/domain/placements';
 import { noteSchema } from '@drying/protocol/fields';
 import type { JobRecords } from '@drying/protocol/tables';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Truck from 'lucide-react-native/icons/truck';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -47,6 +48,7 @@ function CloseJobForm({ records, isFullyPulled }: CloseJobFormProps): ReactEleme
   const [wasClosedOnEntry] = useState(job.completed_at !== null);
   const [isPickupSheetOpen, setIsPickupSheetOpen] = useState(false);
   const [isPickupConfirmed, setIsPickupConfirmed] = useState(false);
+  const [isNoteVisible, setIsNoteVisible] = useState(job.close_note !== '');
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(closeSchema),
     defaultValues: { close_note: job.close_note },
@@ -65,7 +67,7 @@ function CloseJobForm({ records, isFullyPulled }: CloseJobFormProps): ReactEleme
   );
   const units = formatCount(openPlacements.length, 'unit');
   const pickupSummary = [
-    formatWeekdayTime(pickup.latestRemovedAt, job.time_zone),
+    formatShortDateTime(pickup.latestRemovedAt, job.time_zone),
     formatCount(pickup.equipmentDays.totalDays, 'equipment day'),
   ].join(' · ');
 
@@ -98,24 +100,36 @@ function CloseJobForm({ records, isFullyPulled }: CloseJobFormProps): ReactEleme
           }
           onSetPickup={openPlacements.length > 0 ? () => setIsPickupSheetOpen(true) : undefined}
         />
-        {isPickupConfirmed && openPlacements.length > 0 && (
-          <ListGroup>
+        <ListGroup>
+          {isPickupConfirmed && openPlacements.length > 0 && (
             <ListRow
               icon={Truck}
               title={`Pickup of ${units}`}
               subtitle={pickupSummary}
               onPress={() => setIsPickupSheetOpen(true)}
             />
-          </ListGroup>
+          )}
+          {!isNoteVisible && (
+            <ListRow
+              icon={NotebookPen}
+              title="Add a closing note"
+              titleColor="primary"
+              hasChevron={false}
+              onPress={() => setIsNoteVisible(true)}
+            />
+          )}
+        </ListGroup>
+        {isNoteVisible && (
+          <FormTextField
+            control={control}
+            name="close_note"
+            label="Closing note"
+            hint="It prints on the first page of the report."
+            autoFocus={job.close_note === ''}
+            multiline
+          />
         )}
         <AuditConfirmations confirmations={audit.confirmations} />
-        <FormTextField
-          control={control}
-          name="close_note"
-          label="Closing note (optional)"
-          hint="It prints on the first page of the report."
-          multiline
-        />
       </ScreenContent>
       <ScreenFooter>
         {!isPickupConfirmed && openPlacements.length > 0 && (

@@ -1,3 +1,4 @@
+import { formatDimensions } from '@drying/domain/formatting';
 import { createMapLayout, getWetArea } from '@drying/domain/moisture-map';
 import { POINT_STATE_LABELS, POINT_STATES } from '@drying/domain/point-state';
 import type { Row as TableRow } from '@drying/protocol/tables';
@@ -68,7 +69,7 @@ function InteractivePlan({
         </View>
       </GestureDetector>
       <Text variant="caption" color="muted" align="center" maxScale={1.3}>
-        {`Each square is ${layout.gridStepFt} ft`}
+        {`${formatDimensions(room)} · ${layout.gridStepFt} ft squares`}
       </Text>
     </>
   );

@@ -1,4 +1,4 @@
-import { getCategoryAdvice, getTearOutAdvice } from '@drying/domain/safety-advice';
+import { getCategoryAdvice } from '@drying/domain/safety-advice';
 import { TABLES } from '@drying/protocol/tables';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
@@ -7,7 +7,6 @@ import { z } from 'zod';
 import { useSession } from '../../session/hooks';
 import { Button } from '../../ui/button';
 import { FormDateField, FormTextField } from '../../ui/form-fields';
-import { CheckRow, ListGroup } from '../../ui/list';
 import { Notice } from '../../ui/notice';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
@@ -16,6 +15,7 @@ import { useConfirmDiscard } from '../../ui/use-unsaved-changes-guard';
 import { SafetyNotice } from '../chambers/safety-notice';
 import type { PointProps } from './point-loader';
 import { removePoint, type Removal } from './point-repository';
+import { TearOutCheck } from './tear-out-check';
 
 interface RemovalSheetProps extends PointProps {
   category: number;
@@ -50,7 +50,6 @@ export function RemovalSheet({
     },
   });
   const { isDirty } = formState;
-  const tearOutAdvice = getTearOutAdvice(job);
   const save = useInlineAction(async (removal: Removal) => {
     await removePoint(session, point, removal);
     onClose();
@@ -72,18 +71,11 @@ export function RemovalSheet({
         The point leaves the dry count and the visits, and stays in the report.
       </Text>
       <SafetyNotice advice={getCategoryAdvice(category)} />
-      {tearOutAdvice && (
-        <>
-          <SafetyNotice advice={tearOutAdvice} />
-          <ListGroup>
-            <CheckRow
-              title="Asbestos and lead were checked"
-              value={watch('isAsbestosChecked')}
-              onChange={(value) => setValue('isAsbestosChecked', value)}
-            />
-          </ListGroup>
-        </>
-      )}
+      <TearOutCheck
+        job={job}
+        value={watch('isAsbestosChecked')}
+        onChange={(value) => setValue('isAsbestosChecked', value)}
+      />
       <FormTextField
         control={control}
         name="removal_note"

@@ -1,5 +1,4 @@
 import { WORK_ACTION_LABELS, WORK_UNIT_LABELS } from '@drying/domain/labels';
-import { getTearOutAdvice } from '@drying/domain/safety-advice';
 import { getLocalDate } from '@drying/domain/time';
 import type { WorkAction } from '@drying/domain/vocabulary';
 import { isExplanationAction, TASK_UNITS } from '@drying/domain/work-log';
@@ -11,13 +10,12 @@ import { useSession } from '../../session/hooks';
 import { Button } from '../../ui/button';
 import { DeleteButton } from '../../ui/delete-button';
 import { FormChoiceField, FormDateField, FormTextField } from '../../ui/form-fields';
-import { CheckRow, ListGroup } from '../../ui/list';
 import { Notice } from '../../ui/notice';
 import { Sheet } from '../../ui/sheet';
 import { SuggestionChips } from '../../ui/suggestion-chips';
 import { useInlineAction } from '../../ui/use-action';
 import { useConfirmDiscard } from '../../ui/use-unsaved-changes-guard';
-import { SafetyNotice } from '../chambers/safety-notice';
+import { TearOutCheck } from '../points/tear-out-check';
 import { WORK_NOTE_SUGGESTIONS } from './work-actions';
 import {
   createWorkEntrySchema,
@@ -52,9 +50,8 @@ export function WorkEntrySheet(props: WorkEntrySheetProps): ReactElement {
     defaultValues: getWorkEntryDefaults(draft, getLocalDate(visit.visited_at, job.time_zone)),
   });
   const { isDirty } = formState;
-  const tearOutAdvice = action === 'tear_out' ? getTearOutAdvice(job) : null;
   const save = useInlineAction(async (values: WorkEntryOutput) => {
-    await saveWorkEntry(session, visit, entryId, { ...values, action });
+    await saveWorkEntry(session, visit, draft, values);
     onClose();
   });
 
@@ -77,17 +74,12 @@ export function WorkEntrySheet(props: WorkEntrySheetProps): ReactElement {
         </>
       }
     >
-      {tearOutAdvice && (
-        <>
-          <SafetyNotice advice={tearOutAdvice} />
-          <ListGroup>
-            <CheckRow
-              title="Asbestos and lead were checked"
-              value={watch('isAsbestosChecked')}
-              onChange={(value) => setValue('isAsbestosChecked', value)}
-            />
-          </ListGroup>
-        </>
+      {action === 'tear_out' && (
+        <TearOutCheck
+          job={job}
+          value={watch('isAsbestosChecked')}
+          onChange={(value) => setValue('isAsbestosChecked', value)}
+        />
       )}
       {isExplanationAction(action) ? (
         <FormDateField

@@ -1,10 +1,10 @@
 import { compareStrings } from '@drying/domain/collections';
 import { getLocalDay } from '@drying/domain/time';
-import type { InsertValues, JobRecords, Row, UpdateValues } from '@drying/protocol/tables';
+import type { JobRecords, Row, UpdateValues } from '@drying/protocol/tables';
 import { deleteRow, insertRow, updateRow, type Change } from '../../database/changes';
 import type { Session } from '../../session/session';
-
-export type WorkEntryValues = Omit<InsertValues<'work_entries'>, 'job_id' | 'visit_id'>;
+import { getChangedValues } from '../../ui/get-changed-values';
+import type { WorkEntryDraft, WorkEntryOutput } from './work-entry-form';
 
 /** The first on-site visit on or after `date`, else the last one before it. */
 export function findVisitForExplanation(
@@ -18,18 +18,23 @@ export function findVisitForExplanation(
   return onSiteVisits.find(({ visited_at }) => visited_at >= start) ?? onSiteVisits.at(-1);
 }
 
-/** Inserts an entry, or updates the one with `entryId`. */
+/** Inserts an entry or, when `draft` is a stored one, updates the fields that differ from it. */
 export async function saveWorkEntry(
   { database, clock, createId }: Session,
   visit: Row<'visits'>,
-  entryId: string | undefined,
-  { isAsbestosChecked, ...values }: WorkEntryValues & { isAsbestosChecked: boolean },
+  draft: WorkEntryDraft,
+  { isAsbestosChecked, ...values }: WorkEntryOutput,
 ): Promise<void> {
   const { job_id } = visit;
   const changes: Change[] = [
-    entryId === undefined
-      ? insertRow('work_entries', createId(), { ...values, job_id, visit_id: visit.id })
-      : updateRow('work_entries', entryId, values),
+    draft.id === undefined
+      ? insertRow('work_entries', createId(), {
+          ...values,
+          action: draft.action,
+          job_id,
+          visit_id: visit.id,
+        })
+      : updateRow('work_entries', draft.id, getChangedValues(values, draft)),
   ];
   if (isAsbestosChecked) {
     changes.push(updateRow('jobs', job_id, { asbestos_checked_at: clock.getTimestamp() }));
