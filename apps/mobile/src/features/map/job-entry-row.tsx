@@ -14,6 +14,7 @@ import { useIsLargeText } from '../../ui/text-scale';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useAction } from '../../ui/use-action';
+import { describeLocation } from '../job-location/location-descriptions';
 import type { JobEntry } from './map-entries';
 
 interface JobEntryRowProps {
@@ -26,6 +27,7 @@ export function JobEntryRow({ entry, coordinates }: JobEntryRowProps): ReactElem
   const { linking } = useServices();
   const isLargeText = useIsLargeText();
   const { job, plan } = entry.plannedJob;
+  const location = describeLocation(job);
   const openDirections = useAction(() => linking.openDirections(job.address));
   return (
     <Column gap="sm" style={styles.row}>
@@ -58,12 +60,10 @@ export function JobEntryRow({ entry, coordinates }: JobEntryRowProps): ReactElem
           />
         )}
       </Row>
-      {(entry.position === null ||
-        job.location_precision === 'postal_code' ||
-        job.location_precision === 'city') && (
+      {location.tone !== 'success' && (
         <Notice
           tone="neutral"
-          message={entry.position ? 'Approximate pin' : 'No pin yet'}
+          message={location.title}
           action={{ label: 'Set pin', onPress: () => router.push(`/jobs/${job.id}/location`) }}
         />
       )}

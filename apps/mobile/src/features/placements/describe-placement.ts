@@ -1,6 +1,8 @@
 import { formatShortDateTime } from '@drying/domain/formatting';
 import { AIR_POINT_LABELS } from '@drying/domain/labels';
+import { getUnitKey } from '@drying/domain/placements';
 import type { JobRecords, Row } from '@drying/protocol/tables';
+import { createUnitNames } from '@drying/report/log/unit-names';
 import { getUntrackedName } from './unit-selection';
 
 type Placement = Row<'placements'>;
@@ -12,8 +14,19 @@ export function findPlacedUnit(
   return records.equipment.find(({ id }) => id === placement.equipment_id);
 }
 
+const unitNamesByRecords = new WeakMap<JobRecords, Map<string, string>>();
+
+/** The names that the report prints, by unit key. Untracked units are in the order of their numbers. */
+export function getUnitNames(records: JobRecords): Map<string, string> {
+  const names = unitNamesByRecords.get(records) ?? createUnitNames(records);
+  unitNamesByRecords.set(records, names);
+  return names;
+}
+
 export function getPlacementName(records: JobRecords, placement: Placement): string {
-  return findPlacedUnit(records, placement)?.serial ?? getUntrackedName(placement.equipment_type);
+  return (
+    getUnitNames(records).get(getUnitKey(placement)) ?? getUntrackedName(placement.equipment_type)
+  );
 }
 
 export function getChamberName(records: JobRecords, { chamber_id }: Placement): string | undefined {

@@ -5,12 +5,15 @@ import { getUnitKey } from '@drying/domain/placements';
 import { EQUIPMENT_TYPES } from '@drying/domain/vocabulary';
 import type { JobRecords, Row } from '@drying/protocol/tables';
 import { sortUnits } from '../inventory/inventory-items';
+import { getUnitNames } from './describe-placement';
 
 type Placement = Row<'placements'>;
 
 /** Orders by type, then in inventory order, with untracked units last. */
 export function sortPlacements(records: JobRecords, placements: readonly Placement[]): Placement[] {
-  const unitIndexes = new Map(sortUnits(records.equipment).map(({ id }, index) => [id, index]));
+  const inventoryIds = sortUnits(records.equipment).map(({ id }) => id);
+  const unitKeys = new Set([...inventoryIds, ...getUnitNames(records).keys()]);
+  const unitIndexes = new Map([...unitKeys].map((unitKey, index) => [unitKey, index]));
   const getUnitIndex = (placement: Placement): number =>
     unitIndexes.get(getUnitKey(placement)) ?? unitIndexes.size;
   return [...placements].sort(

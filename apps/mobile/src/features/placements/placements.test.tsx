@@ -71,6 +71,19 @@ describe('placing equipment', () => {
     expect(await screen.findByText('DRY · 3 × 1 day')).toBeOnTheScreen();
   });
 
+  it('numbers untracked units as the report does', async () => {
+    const { admin, job, launch } = await createSite();
+    const placement = { ...job, equipment_type: 'air_mover' };
+    await saveRow(admin, 'placements', { ...placement, untracked_unit_id: crypto.randomUUID() });
+    await saveRow(admin, 'placements', { ...placement, untracked_unit_id: crypto.randomUUID() });
+
+    await launch('?tab=equipment');
+
+    const [first, second] = await screen.findAllByText(/^Untracked/);
+    expect(first).toHaveTextContent('Untracked air mover 1');
+    expect(second).toHaveTextContent('Untracked air mover 2');
+  });
+
   it('asks for the capacity of an untracked dehumidifier', async () => {
     const { launch } = await createSite();
     await launch('/place-equipment');
