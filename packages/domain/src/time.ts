@@ -3,10 +3,15 @@
  * compare as strings. A zone conversion is slow on Hermes; date arithmetic here needs none.
  */
 import { DateTime } from 'luxon';
+import { BoundedCache } from './bounded-cache';
 
 export const MS_PER_HOUR = 3_600_000;
 export const HOURS_PER_DAY = 24;
 const MS_PER_DAY = HOURS_PER_DAY * MS_PER_HOUR;
+
+const MAX_CACHED_DAY_COUNT = 1_000;
+
+const dayStarts = new BoundedCache<string>(MAX_CACHED_DAY_COUNT);
 
 /** One calendar day in a time zone, from `start` inclusive to `end` exclusive. */
 export interface LocalDay {
@@ -25,8 +30,10 @@ export function getLocalDate(timestamp: string, timeZone: string): string {
 
 /** Where daylight saving repeats midnight, as in Havana, the day starts at the first one. */
 function getStartOfDay(date: string, timeZone: string): string {
-  const midnights = DateTime.fromISO(date, { zone: timeZone }).getPossibleOffsets();
-  return new Date(Math.min(...midnights.map((midnight) => midnight.toMillis()))).toISOString();
+  return dayStarts.getOrCreate(`${date} ${timeZone}`, () => {
+    const midnights = DateTime.fromISO(date, { zone: timeZone }).getPossibleOffsets();
+    return new Date(Math.min(...midnights.map((midnight) => midnight.toMillis()))).toISOString();
+  });
 }
 
 export function getLocalDay(date: string, timeZone: string): LocalDay {
