@@ -1,4 +1,5 @@
 /** Estimates when points reach their goals, by exponential decay toward the dry standard. */
+import { formatRelativeDate } from './formatting';
 import type { PointProgress } from './moisture-progress';
 import { sumBy } from './numbers';
 import type { MoistureSample } from './point-state';
@@ -7,6 +8,7 @@ import {
   createLocalDateResolver,
   getHoursBetween,
   getLatest,
+  getLocalDate,
   HOURS_PER_DAY,
 } from './time';
 
@@ -69,4 +71,12 @@ export function estimateDryTime(points: readonly PointProgress[], timeZone: stri
     .filter(({ state }) => state === 'drying' || state === 'stalled')
     .map((point) => estimatePointDryTime(point, resolveDate));
   return estimates.includes(null) ? null : getLatest(estimates);
+}
+
+/** "Today", "Thu" or "Oct 14". An estimate that has passed without a new reading is today. */
+export function formatEstimatedDay(dryTime: string, timeZone: string, now: string): string {
+  return formatRelativeDate(
+    getLocalDate(dryTime < now ? now : dryTime, timeZone),
+    getLocalDate(now, timeZone),
+  );
 }

@@ -19,12 +19,16 @@ export function getJobStatus(job: JobDeadline, hasVisit: boolean, now: string): 
   return getLocalDate(now, job.time_zone) > job.target_date ? 'overdue' : 'active';
 }
 
-/** The start date is day 1. A time before the start date gives 0 or less. */
+/** The start date is day 1. An earlier date gives 0 or less. */
+export function getDayNumberOfDate(job: { start_date: string }, date: string): number {
+  return countDaysBetween(job.start_date, date) + 1;
+}
+
 export function getDayNumber(
   job: { start_date: string; time_zone: string },
   timestamp: string,
 ): number {
-  return countDaysBetween(job.start_date, getLocalDate(timestamp, job.time_zone)) + 1;
+  return getDayNumberOfDate(job, getLocalDate(timestamp, job.time_zone));
 }
 
 /** The day number at `now`, which stops counting when the job is closed. */
@@ -37,7 +41,7 @@ export function getCurrentDayNumber(
 
 /** Counts both the start date and the target date. */
 export function getPlannedDayCount(job: { start_date: string; target_date: string }): number {
-  return Math.max(1, countDaysBetween(job.start_date, job.target_date) + 1);
+  return Math.max(1, getDayNumberOfDate(job, job.target_date));
 }
 
 /** The class and category in force in a chamber: its own where set, else the job's. */

@@ -1,7 +1,7 @@
 /** @jsxImportSource preact */
 import { compareStrings, groupBy } from '@drying/domain/collections';
 import { formatCount, formatNumber, formatWeekdayDate } from '@drying/domain/formatting';
-import { countDaysBetween } from '@drying/domain/time';
+import { getDayNumberOfDate } from '@drying/domain/job-status';
 import type { VNode } from 'preact';
 import { DataTable, type Column } from '../document/data-table';
 import { Section, type SectionProps } from '../document/layout';
@@ -22,10 +22,6 @@ const REMOTE_COLUMNS: Column[] = [
   { label: 'Gateway readings', kind: 'number' },
 ];
 
-function getDayNumber(log: DryingLog, date: string): number {
-  return countDaysBetween(log.records.job.start_date, date) + 1;
-}
-
 function OnSiteVisits({ log }: { log: DryingLog }): VNode {
   const rows = log.records.visits
     .filter(({ remote }) => !remote)
@@ -34,7 +30,7 @@ function OnSiteVisits({ log }: { log: DryingLog }): VNode {
       const progress = getVisitProgress(log.progress.points, visited_at);
       return [
         log.formatTime(visited_at),
-        getDayNumber(log, log.resolveDate(visited_at)),
+        getDayNumberOfDate(log.records.job, log.resolveDate(visited_at)),
         progress.pointCount === 0 ? '–' : `${progress.dryCount} of ${progress.pointCount}`,
         progress.stalledPointNumbers.join(', ') || 'None',
         log.getUserName(user_id) ?? '–',
@@ -54,7 +50,7 @@ function RemoteDays({ log }: { log: DryingLog }): VNode {
       columns={REMOTE_COLUMNS}
       rows={log.remoteDates.map((date) => [
         formatWeekdayDate(date),
-        getDayNumber(log, date),
+        getDayNumberOfDate(log.records.job, date),
         formatNumber(readingsByDate.get(date)?.length ?? 0),
       ])}
       notes={['On a remote day a gateway took readings and no visit was recorded.']}

@@ -1,8 +1,7 @@
-import { estimateDryTime } from '@drying/domain/dry-estimate';
-import { formatNumber, formatRelativeDate } from '@drying/domain/formatting';
+import { estimateDryTime, formatEstimatedDay } from '@drying/domain/dry-estimate';
+import { formatNumber } from '@drying/domain/formatting';
 import type { PointProgress } from '@drying/domain/moisture-progress';
 import { POINT_STATE_LABELS } from '@drying/domain/point-state';
-import { getLocalDate } from '@drying/domain/time';
 import { createMoistureChart } from '@drying/report/charts/line-chart';
 import { useMemo, type ReactElement } from 'react';
 import { useNow } from '../../session/use-now';
@@ -21,13 +20,8 @@ interface MoistureChartCardProps {
   isJobClosed: boolean;
 }
 
-/** An estimate that has passed without a new reading counts as today. */
 function EstimateBadge({ dryAt, timeZone }: { dryAt: string; timeZone: string }): ReactElement {
-  const now = useNow();
-  const day = formatRelativeDate(
-    getLocalDate(dryAt < now ? now : dryAt, timeZone),
-    getLocalDate(now, timeZone),
-  );
+  const day = formatEstimatedDay(dryAt, timeZone, useNow());
   return <Badge tone="primary" label={`Estimated dry ${day === 'Today' ? 'today' : day}`} />;
 }
 

@@ -1,4 +1,4 @@
-import { estimateDryTime } from '@drying/domain/dry-estimate';
+import { estimateDryTime, formatEstimatedDay } from '@drying/domain/dry-estimate';
 import { formatRelativeDate, formatShortDate } from '@drying/domain/formatting';
 import { getCurrentDayNumber, getJobStatus, getPlannedDayCount } from '@drying/domain/job-status';
 import type { JobProgress } from '@drying/domain/moisture-progress';
@@ -26,8 +26,7 @@ function EndDateStat({ records: { job }, progress, now }: JobSummaryCardProps): 
   if (progress.isReadyForPickup) return <Stat label="Pickup" value="Ready" color="success" />;
   const dryTime = estimateDryTime(progress.points, job.time_zone);
   if (dryTime !== null) {
-    const dryDate = getLocalDate(dryTime < now ? now : dryTime, job.time_zone);
-    return <Stat label="Estimated dry" value={formatRelativeDate(dryDate, today)} />;
+    return <Stat label="Estimated dry" value={formatEstimatedDay(dryTime, job.time_zone, now)} />;
   }
   const targetDate =
     job.target_date < today

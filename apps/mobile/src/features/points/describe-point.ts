@@ -1,13 +1,11 @@
-import { formatNumber, formatRelativeDate } from '@drying/domain/formatting';
+import { formatDayInSentence, formatNumber } from '@drying/domain/formatting';
 import { getLocalDate } from '@drying/domain/time';
 import type { EvaluatedPoint } from '../chambers/chamber-summary';
 
 const RECENT_READING_COUNT = 3;
 
-/** "today", "yesterday", "Wed" or "Oct 7", for use inside a sentence. */
 function formatDay(timestamp: string, timeZone: string, now: string): string {
-  const day = formatRelativeDate(getLocalDate(timestamp, timeZone), getLocalDate(now, timeZone));
-  return day === 'Today' || day === 'Yesterday' ? day.toLowerCase() : day;
+  return formatDayInSentence(getLocalDate(timestamp, timeZone), getLocalDate(now, timeZone));
 }
 
 /** "Drywall · 55 → 31 → 18 · goal 13" */

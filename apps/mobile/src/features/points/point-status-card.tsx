@@ -1,7 +1,6 @@
-import { estimateDryTime } from '@drying/domain/dry-estimate';
+import { estimateDryTime, formatEstimatedDay } from '@drying/domain/dry-estimate';
 import { STALLED_POINT_ACTION } from '@drying/domain/findings';
-import { formatNumber, formatRelativeDate, formatShortDateTime } from '@drying/domain/formatting';
-import { getLocalDate } from '@drying/domain/time';
+import { formatNumber, formatShortDateTime } from '@drying/domain/formatting';
 import type { Row } from '@drying/protocol/tables';
 import { createMoistureChart } from '@drying/report/charts/line-chart';
 import { router } from 'expo-router';
@@ -71,8 +70,7 @@ function PointNotice({ progress, job, dryTime }: PointNoticeProps): ReactElement
       />
     );
   }
-  const dryDate = getLocalDate(dryTime < now ? now : dryTime, timeZone);
-  const dryDay = formatRelativeDate(dryDate, getLocalDate(now, timeZone));
+  const dryDay = formatEstimatedDay(dryTime, timeZone, now);
   return <Notice tone="neutral" message={`Estimated dry: ${dryDay}, at its current pace.`} />;
 }
 
