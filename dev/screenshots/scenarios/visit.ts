@@ -1,3 +1,4 @@
+import { createDelete } from '../../../test/support/api-client';
 import type { Scenario, ScenarioContext } from '../scenario';
 
 async function typeValues({ press }: ScenarioContext, ...values: string[]): Promise<void> {
@@ -44,6 +45,19 @@ export const scenarios: Scenario[] = [
       await press('Save correction');
       await waitForText(/Say why/);
       await capture('correction');
+    },
+  },
+  {
+    name: 'deleted-job',
+    account: 'admin',
+    async run(context) {
+      const { open, waitForText, capture, demo, user, page } = context;
+      await open(`/jobs/${demo.jobs.cedar.id}/visit`);
+      await typeValues(context, '58');
+      await user.save(createDelete('jobs', demo.jobs.cedar.id));
+      await page.evaluate(() => window.preview.sync());
+      await waitForText(/^This job was deleted/);
+      await capture('deleted-job');
     },
   },
 ];

@@ -20,7 +20,8 @@ function JobPrimaryAction({ records, progress }: JobFooterProps): ReactElement {
   const { job } = records;
   const { reopen } = useJobActions(records);
   const hasDraft = useHasVisitDraft(job.id);
-  const openVisit = (): void => router.push(`/jobs/${job.id}/visit`);
+  // Unlike `push`, a second tap opens no second screen with its own copy of the draft.
+  const openVisit = (): void => router.navigate(`/jobs/${job.id}/visit`);
 
   // A draft stays reachable even when a teammate has closed the job meanwhile.
   if (hasDraft) return <Button icon={ClipboardPen} label="Continue visit" onPress={openVisit} />;

@@ -4,6 +4,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactElement } from 'react';
 import { getErrorMessage } from '../../api/error-message';
 import { useJobRecords } from '../../database/hooks/use-job-records';
+import type { JobRecordsState } from '../../database/job-records-cache';
 import { EmptyState, FailureState, LoadingState } from '../../ui/empty-state';
 import { navigateBack } from '../../ui/navigate-back';
 import { Screen } from '../../ui/screen';
@@ -24,16 +25,11 @@ export function MissingScreen({ noun }: { noun: string }): ReactElement {
   );
 }
 
-interface JobLoaderProps {
-  children: (records: JobRecords, isFullyPulled: boolean) => ReactElement;
+interface UnloadedJobScreenProps {
+  state: Exclude<JobRecordsState, { status: 'ready' }>;
 }
 
-/** Loads the job that the route's `jobId` names, and renders every state but the loaded one. */
-export function JobLoader({ children }: JobLoaderProps): ReactElement {
-  const { jobId } = useLocalSearchParams<{ jobId: string }>();
-  const state = useJobRecords(jobId);
-
-  if (state.status === 'ready') return children(state.records, state.isFullyPulled);
+export function UnloadedJobScreen({ state }: UnloadedJobScreenProps): ReactElement {
   if (state.status === 'missing') return <MissingScreen noun="job" />;
   return (
     <Screen>
@@ -49,4 +45,17 @@ export function JobLoader({ children }: JobLoaderProps): ReactElement {
       )}
     </Screen>
   );
+}
+
+interface JobLoaderProps {
+  children: (records: JobRecords, isFullyPulled: boolean) => ReactElement;
+}
+
+/** Loads the job that the route's `jobId` names, and renders every state but the loaded one. */
+export function JobLoader({ children }: JobLoaderProps): ReactElement {
+  const { jobId } = useLocalSearchParams<{ jobId: string }>();
+  const state = useJobRecords(jobId);
+
+  if (state.status !== 'ready') return <UnloadedJobScreen state={state} />;
+  return children(state.records, state.isFullyPulled);
 }

@@ -1,15 +1,16 @@
-import { formatCount } from '@drying/domain/formatting';
+import { formatCount, formatShortDateTime } from '@drying/domain/formatting';
+import type { Row } from '@drying/protocol/tables';
 import { router } from 'expo-router';
 import type { Services } from '../../platform/services';
 import { useServices } from '../../platform/services-context';
 import { useSession } from '../../session/hooks';
-import { navigateBack } from '../../ui/navigate-back';
 import { showToast } from '../../ui/toast';
 import { useAction, type Action } from '../../ui/use-action';
+import { useUnsavedChangesGuard } from '../../ui/use-unsaved-changes-guard';
 import { useDraftPersistence } from './use-visit-draft';
-import { hasText, hasTypedValue, type VisitDraft } from './visit-draft';
+import { hasText, hasTypedValue, isDuringVisit, type VisitDraft } from './visit-draft';
 import { saveVisit, storeDraft } from './visit-entry-repository';
-import type { VisitEntryStore } from './visit-entry-store';
+import type { VisitEntryState, VisitEntryStore } from './visit-entry-store';
 import { findFirstError } from './visit-fields';
 import { listRows, type VisitRow, type VisitSection } from './visit-form';
 
@@ -37,17 +38,37 @@ async function confirmUnusualSave(
   });
 }
 
+/** Asks when a draft is saved hours after it was started, and its time was not set since. */
+async function confirmVisitTime(
+  dialogs: Services['dialogs'],
+  { draft, isTimeChosen }: VisitEntryState,
+  now: string,
+  timeZone: string,
+): Promise<boolean> {
+  if (isTimeChosen || isDuringVisit(draft.visitedAt, now)) return true;
+  return dialogs.confirm({
+    title: `Date this visit ${formatShortDateTime(draft.visitedAt, timeZone)}?`,
+    message: 'That is when you started it. To change the time, tap it at the top of the screen.',
+    confirmLabel: 'Save',
+    cancelLabel: 'Not yet',
+  });
+}
+
 export function useVisitActions(
   store: VisitEntryStore,
-  jobId: string,
+  { id: jobId, time_zone: timeZone }: Row<'jobs'>,
   sections: readonly VisitSection[],
+  isJobDeleted: boolean,
 ): Record<'save' | 'discard', Action<[]>> {
   const session = useSession();
   const { dialogs, haptics } = useServices();
   const finishDraft = useDraftPersistence(store, jobId);
+  // No screen opens the draft of a deleted job again.
+  const leaveAfterSave = useUnsavedChangesGuard(isJobDeleted);
 
   const save = useAction(async () => {
-    const { draft } = store.getState();
+    const state = store.getState();
+    const { draft } = state;
     const error = findFirstError(sections, draft.entries);
     if (error) {
       haptics.playError();
@@ -56,10 +77,12 @@ export function useVisitActions(
     }
     const rows = sections.flatMap(listRows);
     if (!(await confirmUnusualSave(dialogs, draft, rows))) return;
+    if (!(await confirmVisitTime(dialogs, state, session.clock.getTimestamp(), timeZone))) return;
     await finishDraft(() => saveVisit(session, jobId, draft, rows));
     haptics.playSuccess();
     showToast('success', 'Saved');
-    router.replace(`/jobs/${jobId}/visits/${draft.visitId}`);
+    if (isJobDeleted) leaveAfterSave(() => router.dismissTo('/'));
+    else router.replace(`/jobs/${jobId}/visits/${draft.visitId}`);
   });
 
   const discard = useAction(async () => {
@@ -73,7 +96,7 @@ export function useVisitActions(
       }));
     if (!isConfirmed) return;
     await finishDraft(() => storeDraft(session, jobId, null));
-    navigateBack();
+    leaveAfterSave();
   });
 
   return { save, discard };

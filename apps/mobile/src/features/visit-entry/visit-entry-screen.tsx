@@ -1,14 +1,15 @@
 import type { JobRecords } from '@drying/protocol/tables';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { getErrorMessage } from '../../api/error-message';
 import { useDatabaseQuery } from '../../database/hooks/use-database-query';
+import { useJobRecords } from '../../database/hooks/use-job-records';
 import { useSession } from '../../session/hooks';
 import type { Session } from '../../session/session';
 import { FailureState, LoadingState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
-import { JobLoader } from '../jobs/job-loader';
+import { UnloadedJobScreen } from '../jobs/job-loader';
 import { hasText } from './visit-draft';
 import { VisitEntry } from './visit-entry';
 import { createDraft, loadStoredDraft } from './visit-entry-repository';
@@ -33,14 +34,21 @@ async function openVisitEntry(
   return new VisitEntryStore(draft, findSectionStart(section, draft.entries));
 }
 
-function VisitEntryLoader({ records }: { records: JobRecords }): ReactElement {
+interface VisitEntryLoaderProps {
+  records: JobRecords;
+  isJobDeleted: boolean;
+}
+
+function VisitEntryLoader({ records, isJobDeleted }: VisitEntryLoaderProps): ReactElement {
   const session = useSession();
   const { chamberId } = useLocalSearchParams<{ chamberId?: string }>();
   const query = useDatabaseQuery([], () => openVisitEntry(session, records, chamberId), [
     records.job.id,
   ]);
 
-  if (query.status === 'ready') return <VisitEntry records={records} store={query.data} />;
+  if (query.status === 'ready') {
+    return <VisitEntry records={records} store={query.data} isJobDeleted={isJobDeleted} />;
+  }
   return (
     <Screen>
       <ScreenHeader title="Visit" />
@@ -57,6 +65,18 @@ function VisitEntryLoader({ records }: { records: JobRecords }): ReactElement {
   );
 }
 
+/** Keeps the last records of a job that is deleted mid-visit, so that its readings can be saved. */
 export function VisitEntryScreen(): ReactElement {
-  return <JobLoader>{(records) => <VisitEntryLoader records={records} />}</JobLoader>;
+  const { jobId } = useLocalSearchParams<{ jobId: string }>();
+  const state = useJobRecords(jobId);
+  const [lastRecords, setLastRecords] = useState<JobRecords | null>(null);
+
+  if (state.status === 'ready') {
+    if (state.records !== lastRecords) setLastRecords(state.records);
+    return <VisitEntryLoader records={state.records} isJobDeleted={false} />;
+  }
+  if (state.status === 'missing' && lastRecords?.job.id === jobId) {
+    return <VisitEntryLoader records={lastRecords} isJobDeleted />;
+  }
+  return <UnloadedJobScreen state={state} />;
 }

@@ -15,6 +15,8 @@ export interface VisitEntryState {
   /** True until the first key after focusing, which replaces the field's value. */
   isReplacing: boolean;
   error: FieldError | null;
+  /** True once the user has set the visit's time on this screen. */
+  isTimeChosen: boolean;
 }
 
 export class VisitEntryStore {
@@ -28,6 +30,7 @@ export class VisitEntryStore {
       focus,
       isReplacing: true,
       error: null,
+      isTimeChosen: false,
     };
   }
 
@@ -77,11 +80,14 @@ export class VisitEntryStore {
 
   /** Drops the captured values that `visitedAt` would misdate. */
   setDetails({ visitedAt, meter }: Pick<VisitDraft, 'visitedAt' | 'meter'>): void {
-    const { draft } = this.state;
+    const { draft, isTimeChosen } = this.state;
     const entries = Object.entries(draft.entries).filter(
       ([, { auto }]) => !auto || isDuringVisit(visitedAt, auto.capturedAt),
     );
-    this.update({ draft: { ...draft, visitedAt, meter, entries: Object.fromEntries(entries) } });
+    this.update({
+      draft: { ...draft, visitedAt, meter, entries: Object.fromEntries(entries) },
+      isTimeChosen: isTimeChosen || visitedAt !== draft.visitedAt,
+    });
   }
 
   private update(changes: Partial<VisitEntryState>): void {

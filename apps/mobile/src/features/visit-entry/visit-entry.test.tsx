@@ -1,9 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getJobAsOf } from '../../../../../dev/demo/job-description';
 import { REFERENCE_EQUIPMENT, REFERENCE_JOB } from '../../../../../dev/demo/reference-job';
 import { seedEquipment, seedJob } from '../../../../../dev/demo/seed';
 import { SimulatedTagSensor } from '../../../../../dev/equipment/simulated-sensors';
+import { createDelete, createUpsert, TEST_PASSWORD } from '../../../../../test/support/api-client';
 import { fill, goBack, navigate, pickDate, press } from '../../../../../test/support/interactions';
+import { saveRow } from '../../../../../test/support/job-operations';
 import { pressKey, typeDigits, typeValues } from '../../../../../test/support/keypad';
 import { createCompany, createPhone, launchApp } from '../../../../../test/support/render-app';
 import { server } from '../../../../../test/support/server-process';
@@ -223,6 +225,100 @@ describe('the draft', () => {
     await phone.answerDialog('Discard');
 
     expect(await screen.findByText('Start visit')).toBeOnTheScreen();
+  });
+});
+
+describe('an interrupted visit', () => {
+  it('asks before dating readings by a draft of the day before', async () => {
+    const { job, phone } = await startVisit();
+    await typeValues(59, 71);
+    await server.advanceTime({ days: 1 });
+    await phone.launch({ path: `/jobs/${job.id}/visit` });
+
+    await press('Save');
+
+    expect((await phone.answerDialog('Not yet')).title).toMatch(/^Date this visit Oct 6, /);
+  });
+
+  it('opens one screen for a double tap on Continue visit', async () => {
+    await startVisit();
+    await typeValues(59, 71);
+    await goBack();
+    const button = await screen.findByText('Continue visit');
+
+    await act(async () => fireEvent.press(button));
+    await act(async () => fireEvent.press(button));
+    await screen.findByText('Outside air');
+    await goBack();
+
+    expect(await screen.findByText('Continue visit')).toBeOnTheScreen();
+  });
+
+  it('keeps its readings in Sync issues when an admin deletes the job', async () => {
+    const { admin, job, phone } = await startVisit();
+    await typeValues(59, 71);
+    await admin.save(createDelete('jobs', job.id));
+    await phone.sync();
+    await screen.findByText(/^This job was deleted/);
+
+    await press('Save');
+    await press('Review');
+    await press('See values');
+
+    expect(await screen.findByText('59 °F · 71 %')).toBeOnTheScreen();
+  });
+
+  it('is saved to a job that a teammate closes meanwhile', async () => {
+    const context = await startVisit();
+    await typeValues(59, 71);
+    const completed_at = DAY_2_VISIT.visited_at;
+    await context.admin.save(createUpsert('jobs', { id: context.job.id, completed_at }));
+    await context.phone.sync();
+
+    expect((await saveAndPull(context)).readings).toMatchObject([{ temp_f: 59, rh: 71 }]);
+  });
+
+  it('continues after a 401 and a new sign-in', async () => {
+    const { admin, job, phone } = await startVisit();
+    await typeValues(59, 71);
+    await server.advanceTime({ days: 91 });
+    await phone.sync().catch(() => undefined);
+
+    await fill('Email', admin.user.email);
+    await fill('Password', TEST_PASSWORD);
+    await press('Sign in');
+    await screen.findByText('Maple Street washer overflow');
+    await navigate(`/jobs/${job.id}/visit`);
+
+    expect(await screen.findByText(/^52\.6 GPP/)).toBeOnTheScreen();
+  });
+});
+
+describe('findings after a visit', () => {
+  async function saveColdBasementBeforeVisitOf(chamberName) {
+    const context = await startVisit();
+    const { admin, job } = context;
+    await press('Basement');
+    await typeValues(61, 52);
+    await server.advanceTime({ minutes: 10 });
+    const visited_at = new Date(await server.now()).toISOString();
+    const visit_id = await saveRow(admin, 'visits', { job_id: job.id, visited_at });
+    const chamber_id = job.getChamberId(chamberName);
+    await saveRow(admin, 'readings', { job_id: job.id, visit_id, chamber_id, point: 'hvac' });
+    await context.phone.sync();
+    await saveAndPull(context);
+  }
+
+  it("are shown although a teammate's visit of another chamber started later", async () => {
+    await saveColdBasementBeforeVisitOf('Main floor');
+
+    expect(screen.getByText(/^Affected air is 61 °F/)).toBeOnTheScreen();
+  });
+
+  it('are left out once the chamber was measured again', async () => {
+    await saveColdBasementBeforeVisitOf('Basement');
+
+    expect(screen.queryByText(/^Affected air is 61 °F/)).toBeNull();
   });
 });
 

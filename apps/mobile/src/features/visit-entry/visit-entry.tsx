@@ -32,9 +32,10 @@ const MIN_FULL_TITLE_WIDTH = 390;
 interface VisitEntryProps {
   records: JobRecords;
   store: VisitEntryStore;
+  isJobDeleted: boolean;
 }
 
-export function VisitEntry({ records, store }: VisitEntryProps): ReactElement {
+export function VisitEntry({ records, store, isJobDeleted }: VisitEntryProps): ReactElement {
   const { job } = records;
   const now = useNow();
   const isLargeText = useIsLargeText();
@@ -49,7 +50,7 @@ export function VisitEntry({ records, store }: VisitEntryProps): ReactElement {
   );
   const section = sections.find(({ id }) => id === sectionId) ?? sections[0];
   const { auto, readingsByRowKey } = useAutoFill(store, records, section);
-  const { save, discard } = useVisitActions(store, job.id, sections);
+  const { save, discard } = useVisitActions(store, job, sections, isJobDeleted);
   const editDetails = (): void => setIsEditingDetails(true);
 
   const time = formatWeekdayTime(visitedAt, job.time_zone);
@@ -90,6 +91,12 @@ export function VisitEntry({ records, store }: VisitEntryProps): ReactElement {
         section={section}
         readingsByRowKey={readingsByRowKey}
       >
+        {isJobDeleted && (
+          <Notice
+            tone="danger"
+            message="This job was deleted. Save the visit, then move it to another job from Sync issues."
+          />
+        )}
         {!isDuringVisit(visitedAt, now) && (
           <Notice
             tone="warning"

@@ -3,10 +3,11 @@ import { groupBy } from '@drying/domain/collections';
 import { getCurrentReadings } from '@drying/domain/corrections';
 import { AIR_POINT_LABELS } from '@drying/domain/labels';
 import { evaluatePoints } from '@drying/domain/moisture-progress';
-import { resolvePlacements } from '@drying/domain/placements';
+import { getUnitKey, resolvePlacements } from '@drying/domain/placements';
 import { addHours } from '@drying/domain/time';
 import type { AirPoint } from '@drying/domain/vocabulary';
 import type { JobRecords, Row } from '@drying/protocol/tables';
+import { createUnitNames } from '@drying/report/log/unit-names';
 import { hasText, MAX_VISIT_DURATION_HOURS, type VisitDraft } from './visit-draft';
 
 export const OUTSIDE_SECTION_ID = 'outside';
@@ -98,18 +99,24 @@ function indexPreviousReadings(
   );
 }
 
-/** Includes a unit that is placed or picked up during the visit, and one that has a value. */
+/**
+ * Includes a unit that is placed or picked up during the visit, and one that has a value. A unit
+ * that moved between a chamber's rooms is listed once.
+ */
 function listDehumidifiers(records: JobRecords, draft: DraftValues): Row<'placements'>[] {
   const visitEnd = addHours(draft.visitedAt, MAX_VISIT_DURATION_HOURS);
-  return resolvePlacements(records).filter((placement) => {
-    if (placement.equipment_type !== 'dehumidifier') return false;
-    const end = placement.effective_removed_at;
-    const isPresent = placement.placed_at <= visitEnd && (end === null || end >= draft.visitedAt);
-    return (
-      isPresent ||
-      hasText(draft.entries[getAirRowKey(placement.chamber_id, 'outlet', placement.id)])
-    );
-  });
+  const hasValue = ({ chamber_id, id }: Row<'placements'>): boolean =>
+    hasText(draft.entries[getAirRowKey(chamber_id, 'outlet', id)]);
+  const isPresent = ({ placed_at, effective_removed_at: end }: Row<'placements'>): boolean =>
+    placed_at <= visitEnd && (end === null || end >= draft.visitedAt);
+
+  const placementsByUnit = groupBy(
+    resolvePlacements(records).filter(({ equipment_type }) => equipment_type === 'dehumidifier'),
+    (placement) => `${placement.chamber_id}:${getUnitKey(placement)}`,
+  );
+  return [...placementsByUnit.values()].flatMap(
+    (placements) => placements.find(hasValue) ?? placements.findLast(isPresent) ?? [],
+  );
 }
 
 /** A removed point leaves the form, unless it already has a value. */
@@ -151,6 +158,7 @@ export function buildVisitSections(
   const previousReadings = indexPreviousReadings(records, draft.visitedAt);
   const dehumidifiers = listDehumidifiers(records, draft);
   const moistureRows = listMoistureRows(records, draft);
+  const unitNames = createUnitNames(records);
 
   function createAirRow(chamberId: string | null, point: AirPoint): AirRow {
     const key = getAirRowKey(chamberId, point);
@@ -159,10 +167,9 @@ export function buildVisitSections(
     return { kind: 'air', key, title, chamberId, point, placement: null, previous };
   }
 
-  function createOutletRow(placement: Row<'placements'>, index: number): AirRow {
+  function createOutletRow(placement: Row<'placements'>): AirRow {
     const key = getAirRowKey(placement.chamber_id, 'outlet', placement.id);
-    const unit = records.equipment.find(({ id }) => id === placement.equipment_id);
-    const title = `${unit?.serial ?? `Dehumidifier ${index + 1}`} outlet`;
+    const title = `${unitNames.get(getUnitKey(placement))} outlet`;
     const previous = previousReadings.get(key) ?? null;
     return {
       kind: 'air',

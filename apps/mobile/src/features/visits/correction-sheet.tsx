@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { Platform } from 'react-native';
 import { useSession } from '../../session/hooks';
 import { Button } from '../../ui/button';
 import { ChipScroller } from '../../ui/chips';
@@ -21,6 +22,9 @@ const COMMON_REASONS = ['Typing mistake', 'Wrong point', 'Meter not settled'].ma
   value: label,
   label,
 }));
+
+/** A temperature needs a minus sign, which no numeric pad of iOS has. */
+const TEMPERATURE_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 interface CorrectionSheetProps {
   item: ReadingItem;
@@ -67,7 +71,6 @@ export function CorrectionSheet({ item, onClose }: CorrectionSheetProps): ReactE
     </Row>
   );
 
-  // The decimal pad of iOS has no minus sign, which a temperature needs.
   return (
     <Sheet title={`Correct ${item.title}`} onClose={() => void close()} footer={footer}>
       <Text color="muted">
@@ -80,7 +83,7 @@ export function CorrectionSheet({ item, onClose }: CorrectionSheetProps): ReactE
             name="temp_f"
             label="Temperature"
             suffix="°F"
-            keyboardType="numbers-and-punctuation"
+            keyboardType={TEMPERATURE_KEYBOARD}
             selectTextOnFocus
           />
 
@@ -108,7 +111,7 @@ export function CorrectionSheet({ item, onClose }: CorrectionSheetProps): ReactE
           name="surface_temp_f"
           label="Coldest surface"
           suffix="°F"
-          keyboardType="numbers-and-punctuation"
+          keyboardType={TEMPERATURE_KEYBOARD}
         />
       )}
       <FormTextField control={control} name="correction_reason" label="Reason" />

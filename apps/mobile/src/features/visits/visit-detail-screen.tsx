@@ -29,6 +29,7 @@ import { ReadingRow } from './reading-row';
 import {
   countReadingsByVisit,
   getAuthorName,
+  listRevisitedChamberIds,
   listVisitAreas,
   type ReadingItem,
 } from './visit-readings';
@@ -87,10 +88,11 @@ function VisitDetail({ records, visit }: VisitProps): ReactElement {
   const areas = useMemo(() => listVisitAreas(records, visit), [records, visit]);
   const isPending = usePendingRowIds(job.id).has(visit.id);
   const [correctedItem, setCorrectedItem] = useState<ReadingItem | null>(null);
-  // Findings describe the present, so an earlier visit shows none.
-  const isLatest =
-    !visit.remote &&
-    records.visits.every((other) => other.remote || other.visited_at <= visit.visited_at);
+  // Findings describe the present, so a chamber that was measured again since shows none.
+  const revisitedChamberIds = useMemo(
+    () => listRevisitedChamberIds(records, visit),
+    [records, visit],
+  );
   const title = visit.remote
     ? `Remote day · ${formatWeekdayDate(getLocalDate(visit.visited_at, job.time_zone))}`
     : `Visit · ${formatWeekdayTime(visit.visited_at, job.time_zone)}`;
@@ -113,7 +115,7 @@ function VisitDetail({ records, visit }: VisitProps): ReactElement {
             title={areaTitle}
             note={index === 0 && !visit.remote ? 'Tap any reading to correct it.' : undefined}
           >
-            {isLatest && chamberId !== null && (
+            {!visit.remote && chamberId !== null && !revisitedChamberIds.has(chamberId) && (
               <FindingList records={records} chamberId={chamberId} />
             )}
             <ListGroup>

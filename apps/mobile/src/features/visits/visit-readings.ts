@@ -6,6 +6,7 @@ import { getEffectiveDryGoal } from '@drying/domain/dry-goals';
 import { AIR_POINT_LABELS } from '@drying/domain/labels';
 import { AIR_POINTS } from '@drying/domain/vocabulary';
 import type { JobRecords, Row } from '@drying/protocol/tables';
+import { createOutletNameResolver } from '@drying/report/log/air-series';
 
 export interface AirItem {
   kind: 'air';
@@ -44,6 +45,7 @@ function listAirItems(records: JobRecords, visit: Row<'visits'>): AirItem[] {
     records.readings.filter(({ visit_id }) => visit_id === visit.id),
     [visit],
   );
+  const resolveOutletName = createOutletNameResolver(records);
   const currentReadings = readings.filter(({ voided }) => !voided);
   const shownReadings = visit.remote
     ? keepLastPerKey(readings, (reading) =>
@@ -54,11 +56,10 @@ function listAirItems(records: JobRecords, visit: Row<'visits'>): AirItem[] {
     .sort((left, right) => AIR_POINTS.indexOf(left.point) - AIR_POINTS.indexOf(right.point))
     .map((reading) => {
       const isOutlet = reading.point === 'outlet';
-      const unit = records.equipment.find(({ id }) => id === reading.equipment_id);
       return {
         kind: 'air',
         title: isOutlet
-          ? `${unit?.serial ?? 'Dehumidifier'} outlet`
+          ? `${resolveOutletName(reading) ?? 'Dehumidifier'} outlet`
           : `${AIR_POINT_LABELS[reading.point]} air`,
         reading,
         grainDepression: isOutlet ? findGrainDepression(currentReadings, reading) : null,
@@ -94,6 +95,28 @@ export function listVisitAreas(records: JobRecords, visit: Row<'visits'>): AreaR
     const items = itemsByChamberId.get(id);
     return items ? [{ chamberId: id, title: name, items }] : [];
   });
+}
+
+/** The chambers that an on-site visit after `visit` has readings for. */
+export function listRevisitedChamberIds(
+  records: JobRecords,
+  visit: Row<'visits'>,
+): Set<string | null> {
+  const laterVisitIds = new Set<string | null>(
+    records.visits
+      .filter(({ remote, visited_at }) => !remote && visited_at > visit.visited_at)
+      .map(({ id }) => id),
+  );
+  const pointsById = indexById(records.moisture_points);
+  return new Set(
+    [...records.readings, ...records.moisture_readings]
+      .filter(({ visit_id }) => laterVisitIds.has(visit_id))
+      .map((reading) =>
+        'value' in reading
+          ? (pointsById.get(reading.moisture_point_id)?.chamber_id ?? null)
+          : reading.chamber_id,
+      ),
+  );
 }
 
 /** Corrections are not counted, since each stands for a reading that already is. */
