@@ -1,3 +1,4 @@
+import { listCurrentStandards } from '@drying/domain/dry-goals';
 import { formatCount } from '@drying/domain/formatting';
 import { getCategoryAdvice } from '@drying/domain/safety-advice';
 import type { JobRecords } from '@drying/protocol/tables';
@@ -13,7 +14,8 @@ import { SafetyNotice } from './safety-notice';
 import { SetupSteps } from './setup-steps';
 
 export function ChambersTab({ records }: { records: JobRecords }): ReactElement {
-  const { job, dry_standards: standards } = records;
+  const { job } = records;
+  const standards = listCurrentStandards(records.dry_standards);
   const now = useNow();
   const summaries = useMemo(() => summarizeChambers(records, now), [records, now]);
   const isOpen = job.completed_at === null;

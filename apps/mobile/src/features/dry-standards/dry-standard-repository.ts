@@ -1,7 +1,7 @@
 import {
   findDryStandard,
-  getGoalForMeasurement,
   isSameMaterial,
+  suggestDryGoal,
   type MeasuredMaterial,
 } from '@drying/domain/dry-goals';
 import type { JobRecords } from '@drying/protocol/tables';
@@ -13,20 +13,30 @@ export interface DryStandardValues extends MeasuredMaterial {
   location?: string;
 }
 
+/** Two phones can each have added a standard for `material`, so every one of them is deleted. */
+function listDeletions(records: JobRecords, material: MeasuredMaterial): Change[] {
+  return records.dry_standards
+    .filter((standard) => isSameMaterial(standard, material))
+    .map(({ id }) => deleteRow('dry_standards', id));
+}
+
 /**
- * Adds the material's standard or updates the one that the job has. The goal is stored with the
- * value, so that a later change to the company's tolerances changes no job.
+ * A new value replaces the material's row, because the report names a row's author as the person
+ * who measured. The goal is stored with it, so that later company tolerances change no job.
  */
-export function createStandardChange(
+export function createStandardChanges(
   { createId }: Session,
   records: JobRecords,
   values: DryStandardValues,
-): Change {
+): Change[] {
   const existing = findDryStandard(records.dry_standards, values);
-  const dry_goal = getGoalForMeasurement(values, records.dry_standards, records.company);
-  return existing
-    ? updateRow('dry_standards', existing.id, { ...values, dry_goal })
-    : insertRow('dry_standards', createId(), { ...values, dry_goal, job_id: records.job.id });
+  if (existing?.value === values.value) return [updateRow('dry_standards', existing.id, values)];
+
+  const dry_goal = suggestDryGoal(values, records.company);
+  return [
+    ...listDeletions(records, values),
+    insertRow('dry_standards', createId(), { ...values, dry_goal, job_id: records.job.id }),
+  ];
 }
 
 export async function saveDryStandard(
@@ -34,15 +44,13 @@ export async function saveDryStandard(
   records: JobRecords,
   values: DryStandardValues,
 ): Promise<void> {
-  await session.database.save([createStandardChange(session, records, values)]);
+  await session.database.save(createStandardChanges(session, records, values));
 }
 
-/** Two phones can each have added a standard for `material`, so every one of them is deleted. */
 export async function deleteDryStandard(
   { database }: Session,
   records: JobRecords,
   material: MeasuredMaterial,
 ): Promise<void> {
-  const standards = records.dry_standards.filter((standard) => isSameMaterial(standard, material));
-  await database.save(standards.map(({ id }) => deleteRow('dry_standards', id)));
+  await database.save(listDeletions(records, material));
 }

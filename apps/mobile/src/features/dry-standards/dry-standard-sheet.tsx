@@ -61,10 +61,12 @@ export function DryStandardSheet({
       location: standard?.location ?? records.dry_standards.at(-1)?.location ?? '',
     },
   });
-  const { isDirty, isSubmitted, errors } = formState;
+  const { isDirty, dirtyFields, isSubmitted, errors } = formState;
   const input = watch();
   const save = useInlineAction(async (values: DryStandardFormValues) => {
-    await saveDryStandard(session, records, values);
+    // A teammate's measurement may have synced while the sheet was open.
+    const value = standard && !dirtyFields.value ? standard.value : values.value;
+    await saveDryStandard(session, records, { ...values, value });
     onClose();
   });
 

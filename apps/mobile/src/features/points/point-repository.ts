@@ -3,7 +3,7 @@ import { getNextPointNumber } from '@drying/domain/moisture-progress';
 import type { JobRecords, Row } from '@drying/protocol/tables';
 import { deleteRow, insertRow, updateRow, type Change } from '../../database/changes';
 import type { Session } from '../../session/session';
-import { createStandardChange } from '../dry-standards/dry-standard-repository';
+import { createStandardChanges } from '../dry-standards/dry-standard-repository';
 import type { PointFormValues } from './point-form';
 
 function listStandardChanges(
@@ -13,7 +13,7 @@ function listStandardChanges(
   value: number | null,
 ): Change[] {
   if (value === null) return [];
-  return [createStandardChange(session, records, { material, moisture_scale, value })];
+  return createStandardChanges(session, records, { material, moisture_scale, value });
 }
 
 /** Returns the new point's number. */

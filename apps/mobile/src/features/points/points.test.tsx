@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { getJobAsOf } from '../../../../../dev/demo/job-description';
 import { REFERENCE_EQUIPMENT, REFERENCE_JOB } from '../../../../../dev/demo/reference-job';
 import { seedEquipment, seedJob } from '../../../../../dev/demo/seed';
-import { createUpsert } from '../../../../../test/support/api-client';
+import { createUpsert, joinCompany } from '../../../../../test/support/api-client';
 import {
   fill,
   navigate,
@@ -11,6 +11,7 @@ import {
 } from '../../../../../test/support/interactions';
 import { saveJob, saveRow } from '../../../../../test/support/job-operations';
 import { createCompany, launchApp } from '../../../../../test/support/render-app';
+import { server } from '../../../../../test/support/server-process';
 
 const AFTER_THIRD_VISIT = '2026-10-07T10:00:00-05:00';
 
@@ -86,6 +87,39 @@ describe('dry standards', () => {
 
     await expectText('Drywall · no reading · goal 14');
     await expectText('Drywall · no reading · goal 16');
+  });
+
+  it('name the technician who measured again as their author', async () => {
+    const { admin, ids, jobPath } = await createJob();
+    await saveRow(admin, 'dry_standards', { job_id: ids.job_id, value: 9, dry_goal: 13 });
+    const technician = await joinCompany(server, admin);
+    const phone = await launchApp(technician, `${jobPath}/dry-standards`);
+
+    await press('Drywall');
+    await fill('Dry reading', '10');
+    await press('Save');
+    await expectText('Goal 14 %');
+
+    await phone.sync();
+    const { dry_standards } = await admin.pull(ids.job_id);
+    expect(dry_standards.filter(({ deleted_at }) => deleted_at === null)).toMatchObject([
+      { value: 10, user_id: technician.user.id },
+    ]);
+  });
+
+  it("keep a teammate's value that syncs while the location is edited", async () => {
+    const { admin, ids, jobPath } = await createJob();
+    const id = await saveRow(admin, 'dry_standards', { job_id: ids.job_id, value: 9 });
+    const phone = await launchApp(admin, `${jobPath}/dry-standards`);
+    await press('Drywall');
+    await fill('Where you measured (optional)', 'Hall');
+    await server.advanceTime({ minutes: 1 });
+    await admin.save(createUpsert('dry_standards', { id, value: 10 }));
+    await phone.sync();
+
+    await press('Save');
+
+    await expectText('Standard 10 % · 0 points · Hall');
   });
 
   it('refuse a value outside the scale', async () => {
