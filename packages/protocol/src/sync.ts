@@ -11,6 +11,12 @@ export const MAX_SYNC_PAGE_SIZE = 2000;
 /** The cursor key of the company scope. Every other key is a job id. */
 export const COMPANY_SCOPE = 'company';
 
+export const READING_TABLE_NAMES = ['readings', 'moisture_readings'] as const;
+
+export function isReadingTable(table: unknown): boolean {
+  return READING_TABLE_NAMES.some((name) => name === table);
+}
+
 /** `table`, `op` and `payload` are checked per operation, so one bad operation blocks no other. */
 const operationEnvelopeSchema = z.object({
   id: idSchema,
@@ -33,6 +39,7 @@ export const syncRequestSchema = z.object({
     )
     .default({}),
   page_size: z.int().min(1).max(MAX_SYNC_PAGE_SIZE).default(MAX_SYNC_PAGE_SIZE),
+  omit_own_readings: z.boolean().default(false),
 });
 
 export interface SyncOperation {
@@ -49,6 +56,8 @@ export interface SyncRequest {
   operations: SyncOperation[];
   cursors: Record<string, number>;
   page_size?: number;
+  /** Lets the server leave out of `changes` the readings that this request inserts. */
+  omit_own_readings?: boolean;
 }
 
 export interface ErrorDetails {
@@ -57,7 +66,8 @@ export interface ErrorDetails {
 }
 
 export type OperationResult =
-  { id: string; status: 'applied' } | { id: string; status: 'rejected'; error: ErrorDetails };
+  | { id: string; status: 'applied'; is_row_omitted?: true }
+  | { id: string; status: 'rejected'; error: ErrorDetails };
 
 export type SyncChanges = { [Name in TableName]?: Row<Name>[] };
 

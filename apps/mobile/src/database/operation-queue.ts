@@ -84,11 +84,12 @@ export function listEntries(
   connection: SqliteConnection,
   state: OperationState,
   limit = -1,
+  afterSequence = Number.MIN_SAFE_INTEGER,
 ): Promise<QueueEntry[]> {
   return connection.getAllAsync(
     `${SELECT_ENTRIES}
-     WHERE state = ? ORDER BY sequence LIMIT ?`,
-    [state, limit],
+     WHERE state = ? AND sequence > ? ORDER BY sequence LIMIT ?`,
+    [state, afterSequence, limit],
   );
 }
 

@@ -1,8 +1,8 @@
 import type { TableName } from '@drying/protocol/tables';
 import type { SqliteConnection } from '../platform/sqlite';
 import { getOrCreate } from './collections';
-import { encodeRows, getColumns, getJobId, type AnyRow } from './row-codec';
-import { IN_JSON_LIST, replaceRecords } from './statements';
+import { getJobId, type AnyRow } from './row-codec';
+import { IN_JSON_LIST, upsertRows } from './statements';
 
 /** A table whose changes listeners can observe. */
 export type ObservedTable =
@@ -27,9 +27,11 @@ export class Transaction {
     readonly author: Author,
   ) {}
 
+  /** A row that equals the stored one is no change, as when a sync returns this phone's own save. */
   async putRows(table: TableName, rows: AnyRow[]): Promise<void> {
-    await replaceRecords(this.connection, table, getColumns(table), encodeRows(table, rows));
-    for (const row of rows) this.recordChange(table, row.id, getJobId(table, row), row);
+    for (const row of await upsertRows(this.connection, table, rows)) {
+      this.recordChange(table, row.id, getJobId(table, row), row);
+    }
   }
 
   /** Removes rows without leaving tombstones. `column` holds one of `values` in each of them. */

@@ -5,7 +5,14 @@ import {
   type SyncResponse,
 } from '@drying/protocol/sync';
 import { TABLE_NAMES, TABLES } from '@drying/protocol/tables';
-import { listEntries, updateEntries, type QueueEntry } from '../database/operation-queue';
+import { applyOperation } from '../database/apply-operation';
+import { getOrCreate } from '../database/collections';
+import {
+  listEntries,
+  parseOperation,
+  updateEntries,
+  type QueueEntry,
+} from '../database/operation-queue';
 import type { AnyRow } from '../database/row-codec';
 import { rebuildRows, type ServerVersions } from '../database/server-rows';
 import { advanceScopes, listStoredScopes } from '../database/sync-scopes';
@@ -25,6 +32,22 @@ function indexPulledRows({ changes }: SyncResponse): ServerVersions {
     if (rows.length > 0) versions.set(table, new Map(rows.map((row) => [row.id, row])));
   }
   return versions;
+}
+
+/** Adds the readings that the server stored as they were sent, and therefore did not return. */
+function addOmittedRows(
+  versions: ServerVersions,
+  { author }: Transaction,
+  batch: QueueEntry[],
+  results: OperationResult[],
+): void {
+  batch.forEach((entry, index) => {
+    const result = results[index];
+    if (result?.status !== 'applied' || !result.is_row_omitted) return;
+    const rows = getOrCreate(versions, entry.table_name, () => new Map());
+    if (!rows.has(entry.row_id))
+      rows.set(entry.row_id, applyOperation(null, parseOperation(entry), author));
+  });
 }
 
 /** Returns the cause of a save's rejection, or undefined when the save was applied. */
@@ -96,6 +119,7 @@ export async function applyResponse(
   state: SyncState,
 ): Promise<void> {
   const versions = indexPulledRows(response);
+  addOmittedRows(versions, transaction, batch, response.results);
   const caughtUpScopes = new Set(response.has_more ? [] : scopes.map(({ scope }) => scope));
   const wasRestored = state.epoch_changed_at !== null;
 

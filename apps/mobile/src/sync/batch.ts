@@ -9,6 +9,10 @@ export class RequestLimits {
   operationCount = MAX_SYNC_OPERATION_COUNT;
   pageSize = MAX_SYNC_PAGE_SIZE;
 
+  isAtMaximum(): boolean {
+    return this.operationCount === MAX_SYNC_OPERATION_COUNT && this.pageSize === MAX_SYNC_PAGE_SIZE;
+  }
+
   /** `sentCount` is the size of the batch that failed. Returns false when nothing can shrink. */
   halve(sentCount: number): boolean {
     const canShrink = this.pageSize > 1 || Math.min(sentCount, this.operationCount) > 1;
@@ -36,9 +40,15 @@ export function groupBySave(entries: QueueEntry[]): QueueEntry[][] {
 export async function loadBatch(
   connection: SqliteConnection,
   maxOperationCount: number,
+  afterSequence?: number,
 ): Promise<QueueEntry[]> {
   // One entry more than any batch holds, so a save that the query cuts short never fits.
-  const entries = await listEntries(connection, 'pending', MAX_SYNC_OPERATION_COUNT + 1);
+  const entries = await listEntries(
+    connection,
+    'pending',
+    MAX_SYNC_OPERATION_COUNT + 1,
+    afterSequence,
+  );
   const batch: QueueEntry[] = [];
   let byteCount = 0;
   for (const save of groupBySave(entries)) {

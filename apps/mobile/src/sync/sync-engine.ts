@@ -8,6 +8,7 @@ import { listRequiredScopes } from '../database/sync-scopes';
 import { loadSyncState, updateSyncState } from '../database/sync-state';
 import { applyResponse } from './apply-response';
 import { groupBySave, loadBatch, RequestLimits } from './batch';
+import { predictNextExchange, PrefetchingSender } from './prefetch';
 import { markRejected } from './rejected-saves';
 import type { ServerClock } from './server-clock';
 import { deleteExpiredOperations, startReplay } from './server-restore';
@@ -25,6 +26,7 @@ export interface SyncFailure {
 /** Uploads the queue and pulls changes, one sync at a time. `startSyncTriggers` decides when. */
 export class SyncEngine {
   private readonly limits = new RequestLimits();
+  private readonly sender = new PrefetchingSender((exchange) => this.send(exchange));
   private readonly abortController = new AbortController();
   private readonly watchCounts = new Map<string, number>();
   private readonly syncListeners = new Set<() => void>();
@@ -113,7 +115,7 @@ export class SyncEngine {
     this.canRetrySmaller = false;
     store.updateSyncStatus({ isSyncing: true });
     try {
-      await this.exchangeUntilCaughtUp();
+      await this.exchangeUntilCaughtUp().finally(() => this.sender.discardPrefetched());
       await this.recordCompletion();
     } catch (error) {
       const failure = { error, canRetrySmaller: this.canRetrySmaller };
@@ -157,13 +159,14 @@ export class SyncEngine {
   private async performExchange(exchange: SyncExchange): Promise<boolean> {
     let response: SyncResponse;
     try {
-      response = await this.send(exchange);
+      response = await this.sender.send(exchange);
     } catch (error) {
       if (!isRefusal(error) || exchange.batch.length === 0) throw error;
       await this.isolateRefusedSave(exchange, error);
       return false;
     }
 
+    await this.prefetchNextExchange(exchange, response);
     let isCaughtUp = !response.has_more;
     await this.database.write(async (transaction) => {
       const state = await loadSyncState(transaction.connection);
@@ -181,6 +184,19 @@ export class SyncEngine {
       }
     });
     return isCaughtUp;
+  }
+
+  /** On a slow connection the limits are still changing, and a dropped response costs too much. */
+  private async prefetchNextExchange(
+    exchange: SyncExchange,
+    response: SyncResponse,
+  ): Promise<void> {
+    if (!this.limits.isAtMaximum()) return;
+    const nextBatch = await this.database.read((connection) =>
+      loadBatch(connection, this.limits.operationCount, exchange.batch.at(-1)?.sequence),
+    );
+    const nextExchange = predictNextExchange(exchange, response, nextBatch);
+    if (nextExchange) this.sender.prefetch(nextExchange);
   }
 
   private async send(exchange: SyncExchange): Promise<SyncResponse> {

@@ -19,18 +19,24 @@ const responseEnvelopeSchema = z.object({
   server_time: z.iso.datetime(),
 });
 
-export function sendSyncRequest(
-  api: ApiClient,
-  { batch, scopes }: SyncExchange,
-  pageSize: number,
-  signal: AbortSignal,
-): Promise<SyncResponse> {
+/** Returns the `operations` and `cursors` members of the request's JSON body. */
+export function serializeExchange({ batch, scopes }: SyncExchange): string {
   // The queue holds each operation as JSON, so the body needs no second serialization.
   const operations = batch.map((entry) => entry.body).join();
   const cursors = JSON.stringify(
     Object.fromEntries(scopes.map(({ scope, cursor }) => [scope, cursor])),
   );
-  const body = `{"operations":[${operations}],"cursors":${cursors},"page_size":${pageSize}}`;
+  return `"operations":[${operations}],"cursors":${cursors}`;
+}
+
+export function sendSyncRequest(
+  api: ApiClient,
+  exchange: SyncExchange,
+  pageSize: number,
+  signal: AbortSignal,
+): Promise<SyncResponse> {
+  const { batch } = exchange;
+  const body = `{${serializeExchange(exchange)},"page_size":${pageSize},"omit_own_readings":true}`;
 
   return api.request(
     { method: 'POST', path: '/sync', body, contentType: 'application/json', signal },

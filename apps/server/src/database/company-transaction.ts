@@ -24,6 +24,12 @@ export interface RowChange<Name extends TableName> {
   current: StoredRow<Name>;
 }
 
+/** The change numbers that are above `after` and at most `through`. */
+export interface ChangeRange {
+  after: number;
+  through: number;
+}
+
 export type RowValues<Name extends TableName> = { id: string } & Partial<Row<Name>>;
 
 /** Returns `row` with the server's `values`. Only a client-written field advances `updated_at`. */
@@ -45,15 +51,22 @@ export function applyServerValues<Name extends TableName>(
 
 export class CompanyTransaction extends CompanyRepository {
   private readonly changesByTable = new Map<TableName, Map<string, unknown>>();
+  private lastChangeNumber: number;
 
   constructor(
     database: Database,
     companyId: string,
     /** The clock's time when the lock was acquired. */
     readonly now: string,
-    private lastChangeNumber: number,
+    private readonly initialChangeNumber: number,
   ) {
     super(database, companyId);
+    this.lastChangeNumber = initialChangeNumber;
+  }
+
+  /** The change numbers that this transaction has assigned so far. */
+  getChangeRange(): ChangeRange {
+    return { after: this.initialChangeNumber, through: this.lastChangeNumber };
   }
 
   /** The rows of `table` that this transaction has written so far. */

@@ -3,7 +3,8 @@ import { groupBy } from '@drying/domain/collections';
 import { getJobStatus } from '@drying/domain/job-status';
 import { countPoints, evaluatePoints } from '@drying/domain/moisture-progress';
 import type { Row } from '@drying/protocol/tables';
-import { matchIds } from '../../database/company-repository';
+import { sql } from 'kysely';
+import { matchIds, type Condition } from '../../database/company-repository';
 import type { CompanyTransaction } from '../../database/company-transaction';
 
 const SOURCE_TABLES = [
@@ -18,6 +19,37 @@ const SOURCE_TABLES = [
 type SourceTable = (typeof SOURCE_TABLES)[number];
 type SourceRows = { [Name in SourceTable]: Row<Name>[] };
 
+/**
+ * Whether a point is dry depends on its latest reading alone. This selects the corrections with
+ * their targets, and of the other readings each point's latest, in the order of `resolveReadings`.
+ */
+function matchLatestMoistureReadings(companyId: string, jobIds: Set<string>): Condition {
+  return sql`id = ANY(ARRAY(
+    WITH job_readings AS MATERIALIZED (
+      SELECT id, moisture_point_id, visit_id, source, taken_at, created_at, supersedes_id, voided
+      FROM moisture_readings
+      WHERE company_id = ${companyId} AND ${matchIds('job_id', jobIds)} AND deleted_at IS NULL
+    ),
+    corrected_ids AS (
+      SELECT unnest(ARRAY[id, supersedes_id]) AS id FROM job_readings WHERE supersedes_id IS NOT NULL
+    ),
+    on_site_visits AS MATERIALIZED (
+      SELECT id AS visit_id, visited_at FROM visits
+      WHERE company_id = ${companyId} AND ${matchIds('job_id', jobIds)}
+        AND deleted_at IS NULL AND NOT remote
+    )
+    SELECT id FROM corrected_ids
+    UNION ALL (
+      SELECT DISTINCT ON (moisture_point_id) id
+      FROM job_readings LEFT JOIN on_site_visits USING (visit_id)
+      WHERE NOT voided AND id NOT IN (SELECT id FROM corrected_ids)
+      ORDER BY moisture_point_id,
+        coalesce(CASE WHEN source <> 'gateway' THEN visited_at END, taken_at) DESC,
+        created_at DESC, id DESC
+    )
+  ))`;
+}
+
 /** Returns a function that gives one job's rows. */
 async function loadSourceRows(
   transaction: CompanyTransaction,
@@ -25,7 +57,11 @@ async function loadSourceRows(
 ): Promise<(jobId: string) => SourceRows> {
   const rowsByTable = new Map<SourceTable, Map<string, unknown[]>>();
   for (const table of SOURCE_TABLES) {
-    const rows = await transaction.findRows(table, matchIds('job_id', jobIds));
+    const condition =
+      table === 'moisture_readings'
+        ? matchLatestMoistureReadings(transaction.companyId, jobIds)
+        : matchIds('job_id', jobIds);
+    const rows = await transaction.findRows(table, condition);
     rowsByTable.set(
       table,
       groupBy(rows, (row) => row.job_id),

@@ -1,4 +1,5 @@
 /** Applies a `delete` to the working set. A delete never takes a reading with it, except a job's. */
+import { isReadingTable } from '@drying/protocol/sync';
 import type { TableName } from '@drying/protocol/tables';
 import { applyServerValues } from '../../database/company-transaction';
 import { getLaterTimestamp } from '../../database/field-versions';
@@ -8,12 +9,10 @@ import { requirePermission } from './permissions';
 import { listReferencesTo } from './references';
 import type { AnyRow, WorkingSet } from './working-set';
 
-const READING_TABLES: TableName[] = ['readings', 'moisture_readings'];
-
 function hasReadings(rows: WorkingSet, table: TableName, id: string): boolean {
   return listReferencesTo(table).some((reference) => {
     const children = rows.findReferencingRows(reference.table, reference.field, id);
-    if (READING_TABLES.includes(reference.table)) return children.length > 0;
+    if (isReadingTable(reference.table)) return children.length > 0;
     // The readings of a room's points count as the room's, although a point can lack a room.
     const ownsChildren = reference.isRequired || reference.table === 'moisture_points';
     return ownsChildren && children.some((child) => hasReadings(rows, reference.table, child.id));

@@ -1,5 +1,5 @@
 /** Finds the rows that changed after a set of cursors. The queries do not multiply with cursors. */
-import { COMPANY_SCOPE } from '@drying/protocol/sync';
+import { COMPANY_SCOPE, isReadingTable } from '@drying/protocol/sync';
 import {
   JOB_TABLE_NAMES,
   TABLE_NAMES,
@@ -9,13 +9,11 @@ import {
 } from '@drying/protocol/tables';
 import { sql, type RawBuilder } from 'kysely';
 import { listColumns, type CompanyRepository } from '../../database/company-repository';
+import type { ChangeRange } from '../../database/company-transaction';
 import { ROW_COLUMNS } from '../../database/schema';
 
-/** The change numbers of one scope that are above `after` and at most `through`. */
-export interface ScopeRange {
+export interface ScopeRange extends ChangeRange {
   scope: string;
-  after: number;
-  through: number;
 }
 
 /** One table's rows within one kind of scope. `scope.job_id` is null for the company scope. */
@@ -51,11 +49,16 @@ function selectScopes(ranges: ScopeRange[]): RawBuilder<unknown> {
 function selectSourceRows(
   companyId: string,
   { table, condition }: ChangeSource,
+  omittedReadings: ChangeRange | null,
 ): RawBuilder<unknown> {
+  const isIncluded =
+    omittedReadings && isReadingTable(table)
+      ? sql`(change_number <= ${omittedReadings.after} OR change_number > ${omittedReadings.through})`
+      : sql`true`;
   return sql`
     ${sql.table(table)} AS source
     WHERE company_id = ${companyId} AND ${sql.raw(condition)}
-      AND change_number > scope.after AND change_number <= scope.through
+      AND change_number > scope.after AND change_number <= scope.through AND ${isIncluded}
     ORDER BY change_number`;
 }
 
@@ -64,11 +67,12 @@ export async function listChanges(
   { database, companyId }: CompanyRepository,
   ranges: ScopeRange[],
   limit: number,
+  omittedReadings: ChangeRange | null,
 ): Promise<Change[]> {
   const sourceQueries = CHANGE_SOURCES.map(
     (source, index) => sql`(
       SELECT ${sql.lit(index)} AS source_index, change_number
-      FROM ${selectSourceRows(companyId, source)} LIMIT ${sql.lit(limit)}
+      FROM ${selectSourceRows(companyId, source, omittedReadings)} LIMIT ${sql.lit(limit)}
     )`,
   );
   const { rows } = await sql<{ position: number; source_index: number; change_number: number }>`
@@ -88,11 +92,12 @@ export async function loadChangedRows(
   { database, companyId }: CompanyRepository,
   source: ChangeSource,
   ranges: ScopeRange[],
+  omittedReadings: ChangeRange | null,
 ): Promise<Row<TableName>[]> {
   const { rows } = await sql<Row<TableName>>`
     SELECT changed_rows.*
     FROM ${selectScopes(ranges)}, LATERAL (
-      SELECT ${listColumns(ROW_COLUMNS[source.table])} FROM ${selectSourceRows(companyId, source)}
+      SELECT ${listColumns(ROW_COLUMNS[source.table])} FROM ${selectSourceRows(companyId, source, omittedReadings)}
     ) AS changed_rows
   `.execute(database);
   return rows;

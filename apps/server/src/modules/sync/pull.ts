@@ -3,6 +3,7 @@ import { groupBy } from '@drying/domain/collections';
 import { COMPANY_SCOPE, type SyncChanges, type SyncResponse } from '@drying/protocol/sync';
 import type { Row, TableName } from '@drying/protocol/tables';
 import { CompanyRepository } from '../../database/company-repository';
+import type { ChangeRange } from '../../database/company-transaction';
 import type { Database } from '../../database/schema';
 import { redactCompany, type Member } from '../accounts/authentication';
 import { listChanges, loadChangedRows, type Change, type ScopeRange } from './change-repository';
@@ -10,6 +11,12 @@ import { getSyncState } from './sync-repository';
 
 type Cursors = Record<string, number>;
 type Page = Pick<SyncResponse, 'changes' | 'cursors' | 'has_more' | 'sync_epoch'>;
+
+interface PageRequest {
+  cursors: Cursors;
+  pageSize: number;
+  omittedReadings: ChangeRange | null;
+}
 
 /** The company scope comes first, so that a first sign-in can list its jobs early. */
 function listRanges(cursors: Cursors, lastChangeNumber: number): ScopeRange[] {
@@ -37,12 +44,11 @@ function truncateRanges(ranges: ScopeRange[], nextChange: Change | undefined): S
 async function readPage(
   repository: CompanyRepository,
   member: Member,
-  cursors: Cursors,
-  pageSize: number,
+  { cursors, pageSize, omittedReadings }: PageRequest,
 ): Promise<Page> {
   const { lastChangeNumber, epoch } = await getSyncState(repository);
   const ranges = listRanges(cursors, lastChangeNumber);
-  const changes = await listChanges(repository, ranges, pageSize + 1);
+  const changes = await listChanges(repository, ranges, pageSize + 1, omittedReadings);
   const nextChange = changes[pageSize];
   const pageRanges = truncateRanges(ranges, nextChange);
 
@@ -56,6 +62,7 @@ async function readPage(
       repository,
       source,
       pageRanges.filter(({ scope }) => scopes.has(scope)),
+      omittedReadings,
     );
     rowsByTable[source.table] = [...(rowsByTable[source.table] ?? []), ...rows];
   }
@@ -80,9 +87,9 @@ async function readPage(
 export async function pullChanges(
   database: Database,
   member: Member,
-  cursors: Cursors,
-  pageSize: number,
+  request: PageRequest,
 ): Promise<Page> {
+  const { cursors } = request;
   // A caught-up cursor equals the counter, so a sync with nothing to do ends after this one query.
   const { lastChangeNumber, epoch } = await getSyncState(
     new CompanyRepository(database, member.companyId),
@@ -94,6 +101,6 @@ export async function pullChanges(
     .transaction()
     .setIsolationLevel('repeatable read')
     .execute((snapshot) =>
-      readPage(new CompanyRepository(snapshot, member.companyId), member, cursors, pageSize),
+      readPage(new CompanyRepository(snapshot, member.companyId), member, request),
     );
 }

@@ -12,6 +12,7 @@ const syncResponseSchema = z.object({
     z.object({
       id: z.uuid(),
       status: z.enum(['applied', 'rejected']),
+      is_row_omitted: z.literal(true).optional(),
       error: errorResponseSchema.shape.error.optional(),
     }),
   ),

@@ -1,22 +1,28 @@
-import type { OperationResult, syncRequestSchema, SyncResponse } from '@drying/protocol/sync';
+import type { syncRequestSchema, SyncResponse } from '@drying/protocol/sync';
 import type { z } from 'zod';
 import type { ServerContext } from '../../context';
 import { runMemberTransaction, type Member } from '../accounts/authentication';
 import { markOverdueJobs } from '../jobs/overdue-jobs';
 import { runAfterPushSteps } from './after-push-steps';
-import type { OperationEnvelope } from './operation';
+import { omitInsertedReadings, type PushOutcome } from './omitted-readings';
 import { pullChanges } from './pull';
 import { pushOperations } from './push';
 
-function commitOperations(
+type ParsedRequest = z.output<typeof syncRequestSchema>;
+
+async function commitOperations(
   context: ServerContext,
   member: Member,
-  operations: OperationEnvelope[],
-): Promise<OperationResult[]> {
+  { operations, omit_own_readings: omitsOwnReadings }: ParsedRequest,
+): Promise<PushOutcome> {
+  if (operations.length === 0) return { results: [], omittedReadings: null };
   return runMemberTransaction(context, member, async (transaction, { role }) => {
     const results = await pushOperations(transaction, { ...member, role }, operations);
+    const outcome = omitsOwnReadings
+      ? omitInsertedReadings(transaction, operations, results)
+      : { results, omittedReadings: null };
     await runAfterPushSteps(transaction, context);
-    return results;
+    return outcome;
   });
 }
 
@@ -24,10 +30,11 @@ function commitOperations(
 export async function synchronize(
   context: ServerContext,
   member: Member,
-  { operations, cursors, page_size: pageSize }: z.output<typeof syncRequestSchema>,
+  request: ParsedRequest,
 ): Promise<SyncResponse> {
-  const results = operations.length > 0 ? await commitOperations(context, member, operations) : [];
+  const { cursors, page_size: pageSize } = request;
+  const { results, omittedReadings } = await commitOperations(context, member, request);
   await markOverdueJobs(context, member.companyId);
-  const page = await pullChanges(context.database, member, cursors, pageSize);
+  const page = await pullChanges(context.database, member, { cursors, pageSize, omittedReadings });
   return { results, ...page, server_time: context.clock.now().toISOString() };
 }
