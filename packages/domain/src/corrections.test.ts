@@ -21,6 +21,17 @@ describe('corrections', () => {
     ]);
   });
 
+  it('follows an edit of the visit when the readings are the same array', () => {
+    const visit = createRow('visits');
+    const readings = [createRow('moisture_readings', { visit_id: visit.id })];
+    getCurrentReadings(readings, [visit]);
+    const visited_at = addHours(START_TIME, 1);
+
+    expect(getCurrentReadings(readings, [{ ...visit, visited_at }])).toMatchObject([
+      { measured_at: visited_at },
+    ]);
+  });
+
   it('keeps the later of two corrections to one reading', () => {
     const rows = [original, createCorrection(original, 42, 2), createCorrection(original, 41, 1)];
 

@@ -89,10 +89,25 @@ export function resolveReadings<Reading extends CorrectableReading>(
     );
 }
 
-/** `resolveReadings` without the voided measurements. */
+/** A screen applies many rules to one job's rows, and resolving them is most of each rule's cost. */
+const resolutionCache = new WeakMap<
+  readonly CorrectableReading[],
+  { visits: readonly VisitTime[]; resolvedReadings: unknown[] }
+>();
+
+/**
+ * `resolveReadings` without the voided measurements. The work is cached by the identity of both
+ * arrays, so a change to either needs a new array.
+ */
 export function getCurrentReadings<Reading extends CorrectableReading>(
   readings: readonly Reading[],
   visits: readonly VisitTime[],
 ): ResolvedReading<Reading>[] {
-  return resolveReadings(readings, visits).filter((reading) => !reading.voided);
+  const cached = resolutionCache.get(readings);
+  const resolvedReadings =
+    cached?.visits === visits
+      ? (cached.resolvedReadings as ResolvedReading<Reading>[])
+      : resolveReadings(readings, visits);
+  resolutionCache.set(readings, { visits, resolvedReadings });
+  return resolvedReadings.filter((reading) => !reading.voided);
 }

@@ -1,7 +1,7 @@
 /** Sorts open jobs into the groups of the Jobs list, from their cached summaries. */
 import { getJobStatus, type JobDeadline } from './job-status';
 import type { JobSummary } from './job-summary';
-import { getLocalDate, getLocalDay } from './time';
+import { getLocalDate, getLocalDay, type LocalDay } from './time';
 import type { AlertType } from './vocabulary';
 
 /** In the order of the Jobs list. */
@@ -119,10 +119,21 @@ function getRoutineReason(summary: JobSummary, needsVisit: boolean): VisitReason
   return { type: 'readings_due', label: 'Readings due' };
 }
 
+/** A list plans every job at one time, and each zone conversion is slow on Hermes. */
+const lastDayByTimeZone = new Map<string, LocalDay>();
+
+function getToday(now: string, timeZone: string): LocalDay {
+  const lastDay = lastDayByTimeZone.get(timeZone);
+  if (lastDay && lastDay.start <= now && now < lastDay.end) return lastDay;
+  const today = getLocalDay(getLocalDate(now, timeZone), timeZone);
+  lastDayByTimeZone.set(timeZone, today);
+  return today;
+}
+
 /** Plans one open job. A remote visit does not count as a visit. */
 export function planVisit(input: VisitPlanInput): VisitPlan {
   const { job, summary, now } = input;
-  const today = getLocalDay(getLocalDate(now, job.time_zone), job.time_zone);
+  const today = getToday(now, job.time_zone);
   const hasStarted = summary.visitCount > 0 || job.start_date <= today.date;
   const needsVisit = hasStarted && !isVisitedSince(summary, today.start);
 

@@ -26,7 +26,7 @@ export interface ChamberSummary {
   findings: Finding[];
 }
 
-/** Drops the other chambers' points and readings, so that each row is evaluated for one chamber. */
+/** Drops the other chambers' points, so that each point is evaluated for one chamber. */
 function selectChamberRecords(records: JobRecords, chamberId: string): JobRecords {
   const points = records.moisture_points.filter((point) => point.chamber_id === chamberId);
   const pointIds = new Set(points.map(({ id }) => id));
@@ -35,9 +35,6 @@ function selectChamberRecords(records: JobRecords, chamberId: string): JobRecord
     moisture_points: points,
     moisture_readings: records.moisture_readings.filter((reading) =>
       pointIds.has(reading.moisture_point_id),
-    ),
-    readings: records.readings.filter(
-      (reading) => reading.chamber_id === chamberId || reading.point === 'outside',
     ),
   };
 }
