@@ -16,7 +16,6 @@ export function createPhotoPhone(phone: TestPhone) {
   const files = createFakeFiles(
     {
       get: (path) => fileContents.get(path),
-      listPaths: () => [...fileContents.keys()],
       getUri: (path) => path,
       listPaths: () => [...fileContents.keys()],
       set: async (path, bytes) => void fileContents.set(path, bytes),

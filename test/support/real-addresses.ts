@@ -1,5 +1,5 @@
 /** 3,220 real US addresses with their coordinates, from the public-domain data in `rrad`. */
-import rrad from 'rrad';
+import { createRequire } from 'node:module';
 
 export interface RealAddress {
   address1: string;
@@ -12,7 +12,7 @@ export interface RealAddress {
 
 export const OPENADDRESSES_HEADER =
   'LON,LAT,NUMBER,STREET,UNIT,CITY,DISTRICT,REGION,POSTCODE,ID,HASH';
-export const REAL_ADDRESSES: RealAddress[] = rrad.addresses;
+export const REAL_ADDRESSES: RealAddress[] = createRequire(import.meta.url)('rrad').addresses;
 
 export function formatAddress({
   address1,

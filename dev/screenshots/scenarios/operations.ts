@@ -1,5 +1,7 @@
+import { NO_LOCATION } from '@drying/domain/job-location';
 import type { Page } from 'playwright-core';
 import { createUpsert } from '../../../test/support/api-client';
+import { DEMO_NOW } from '../../demo/demo-time';
 import type { Scenario, ScenarioContext } from '../scenario';
 
 const INVENTORY_FILE = [
@@ -55,9 +57,9 @@ export const scenarios: Scenario[] = [
       await pickFile({ page, press }, 'Choose a CSV file', Buffer.from(INVENTORY_FILE));
       await waitForText(/ready to import/);
       await capture('import-refused');
-      await press('2 updated');
+      await press('Updated: 2');
       await capture('import-updated');
-      await press('24 new');
+      await press('New: 24');
       await press('Import 26 units');
       await waitForText('26 units imported');
       await capture('import-saved');
@@ -82,7 +84,9 @@ export const scenarios: Scenario[] = [
       await press('Try again');
       await waitForText('Downloading');
       await capture('company-export-downloading');
-      await press('Cancel');
+      // On a slow machine the request has timed out by now.
+      await open('/company');
+      await open('/company/export');
       await page.unroute('**/company/export');
 
       await press('Export');
@@ -95,16 +99,10 @@ export const scenarios: Scenario[] = [
     name: 'job-location',
     account: 'technician',
     async run({ open, press, waitForText, capture, demo, user, page }) {
-      const noPin = { lat: null, lng: null, location_precision: null };
       const address = 'The yellow farmhouse past the grain elevator on County Road 12';
-      await user.save(
-        createUpsert('jobs', {
-          id: demo.jobs.cedar.id,
-          address,
-          ...noPin,
-          updated_at: '2026-10-07T15:20:00Z',
-        }),
-      );
+      const job = { id: demo.jobs.cedar.id, updated_at: DEMO_NOW };
+      await user.save(createUpsert('jobs', { ...job, ...NO_LOCATION }));
+      await user.save(createUpsert('jobs', { ...job, address }));
       await open(`/jobs/${demo.jobs.birchwood.id}/location`);
       await waitForText('Approximate pin');
       await capture('location-approximate');

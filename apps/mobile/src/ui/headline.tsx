@@ -9,7 +9,7 @@ export function Headline({ title, detail }: { title: string; detail: string }): 
       <Text role="heading" variant="title">
         {title}
       </Text>
-      <Text variant="note" color="muted">
+      <Text variant="caption" color="muted">
         {detail}
       </Text>
     </Column>

@@ -61,7 +61,7 @@ function ExportStatus({ state }: { state: ExportState }): ReactElement {
           />
         )}
       </Row>
-      <Text variant="note" color="muted">
+      <Text variant="caption" color="muted">
         {isDownloaded
           ? 'Save it somewhere safe. It holds your customers’ names and addresses.'
           : 'Keep this screen open until it finishes.'}

@@ -1,36 +1,24 @@
 import { groupBy } from '@drying/domain/collections';
 import { formatCount, formatList, formatNumber } from '@drying/domain/formatting';
 import { FlashList } from '@shopify/flash-list';
-import Check from 'lucide-react-native/icons/check';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Plus from 'lucide-react-native/icons/plus';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { ChipGroup } from '../../ui/chips';
 import { Headline } from '../../ui/headline';
-import type { IconSource } from '../../ui/icon';
 import { Column } from '../../ui/layout';
 import { ListCell, ListRow } from '../../ui/list';
 import { LIST_CONTENT_STYLE } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { SPACING, type Tone } from '../../ui/theme';
+import { SPACING } from '../../ui/theme';
 import { describePlannedRow } from './describe-planned-row';
 import type { ImportOutcome, PlannedRow } from './import-plan';
 import { listIgnoredHeaders } from './inventory-table';
+import { OUTCOME_STYLES, OutcomeTiles } from './outcome-tiles';
 import type { ImportPreview } from './use-inventory-import';
 
 const MAX_SHOWN_SERIAL_LENGTH = 60;
 const MAX_SHOWN_HEADER_COUNT = 12;
 
-/** In the order in which they need attention. */
-const OUTCOME_STYLES: Record<ImportOutcome, { icon: IconSource; tone: Tone }> = {
-  refused: { icon: TriangleAlert, tone: 'danger' },
-  updated: { icon: Pencil, tone: 'primary' },
-  added: { icon: Plus, tone: 'success' },
-  unchanged: { icon: Check, tone: 'neutral' },
-};
-const OUTCOMES = Object.keys(OUTCOME_STYLES) as ImportOutcome[];
+const OUTCOMES_BY_PRIORITY: ImportOutcome[] = ['refused', 'updated', 'added', 'unchanged'];
 
 export function countChanges(rows: PlannedRow[]): number {
   return rows.filter(({ outcome }) => outcome === 'added' || outcome === 'updated').length;
@@ -61,7 +49,7 @@ export function ImportReview({ preview, isSaved }: ImportReviewProps): ReactElem
   const { fileName, rows } = preview;
   const rowsByOutcome = useMemo(() => groupBy(rows, (row) => row.outcome), [rows]);
   const [chosenOutcome, setChosenOutcome] = useState<ImportOutcome | null>(null);
-  const outcomes = OUTCOMES.filter((outcome) => rowsByOutcome.has(outcome));
+  const outcomes = OUTCOMES_BY_PRIORITY.filter((outcome) => rowsByOutcome.has(outcome));
   const shownOutcome = outcomes.find((outcome) => outcome === chosenOutcome) ?? outcomes[0];
   const shownRows = (shownOutcome && rowsByOutcome.get(shownOutcome)) ?? [];
 
@@ -71,14 +59,10 @@ export function ImportReview({ preview, isSaved }: ImportReviewProps): ReactElem
         title={getTitle(rows, isSaved)}
         detail={`${fileName} · ${formatCount(rows.length, 'row')}${describeIgnoredColumns(preview)}`}
       />
-      <ChipGroup
-        label="Rows to show"
-        value={shownOutcome ?? null}
+      <OutcomeTiles
+        rowsByOutcome={rowsByOutcome}
+        value={shownOutcome}
         onChange={setChosenOutcome}
-        options={outcomes.map((outcome) => ({
-          value: outcome,
-          label: `${formatNumber(rowsByOutcome.get(outcome)?.length ?? 0)} ${outcome === 'added' ? 'new' : outcome}`,
-        }))}
       />
       {shownOutcome === 'refused' && (
         <Text variant="caption" color="muted">
@@ -98,7 +82,8 @@ export function ImportReview({ preview, isSaved }: ImportReviewProps): ReactElem
       renderItem={({ item: row, index }) => (
         <ListCell isFirst={index === 0} isLast={index === shownRows.length - 1}>
           <ListRow
-            {...OUTCOME_STYLES[row.outcome]}
+            icon={OUTCOME_STYLES[row.outcome].icon}
+            tone={OUTCOME_STYLES[row.outcome].tone}
             title={row.serial.slice(0, MAX_SHOWN_SERIAL_LENGTH) || 'No serial'}
             subtitle={describePlannedRow(row)}
             trailing={

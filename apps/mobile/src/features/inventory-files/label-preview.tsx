@@ -1,4 +1,4 @@
-import type { Row } from '@drying/protocol/tables';
+import type { Row as TableRow } from '@drying/protocol/tables';
 import { COLORS } from '@drying/report/document/styles';
 import type { LabelFormat } from '@drying/report/labels/label-formats';
 import { drawQrCode } from '@drying/report/labels/qr-code';
@@ -6,16 +6,16 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useCompany } from '../../session/hooks';
-import { Column, Row as Stack } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { RADII, SPACING } from '../../ui/theme';
 import { describeUnitType } from '../inventory/describe-unit';
 import { listOwnerLines } from './label-sheets';
 
-const WIDTH = 272;
+const WIDTH = 320;
 
 interface LabelPreviewProps {
-  unit: Row<'equipment'>;
+  unit: TableRow<'equipment'>;
   format: LabelFormat;
 }
 
@@ -26,7 +26,7 @@ export function LabelPreview({ unit, format }: LabelPreviewProps): ReactElement 
   const codeSize = (WIDTH * format.heightIn) / format.widthIn - SPACING.md;
   const lines = [describeUnitType(unit.type, unit), ...listOwnerLines(company)];
   return (
-    <Stack
+    <Row
       accessible
       role="img"
       aria-label={`The label of ${unit.serial}`}
@@ -46,7 +46,7 @@ export function LabelPreview({ unit, format }: LabelPreviewProps): ReactElement 
           </Text>
         ))}
       </Column>
-    </Stack>
+    </Row>
   );
 }
 

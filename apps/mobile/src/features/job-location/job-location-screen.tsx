@@ -46,10 +46,7 @@ function AddressSection({ job }: { job: Row<'jobs'> }): ReactElement {
   });
 
   return (
-    <Section
-      title="Address"
-      note="ZIP code and city locations: GeoNames (geonames.org), CC BY 4.0."
-    >
+    <Section title="Address" note="ZIP code and city data: GeoNames.org, CC BY 4.0">
       <ListGroup>
         <ListRow
           icon={Pencil}

@@ -167,6 +167,12 @@ describe('import', () => {
     expect(await getPrecision('150 Carter Street 06040')).toBe('address');
   });
 
+  it('reads a house number with a thousands separator', async () => {
+    await importRows('-72.47,41.76,"1,204",CARTER ST,,,,,06040,,');
+
+    expect(await getPrecision('1204 Carter Street 06040')).toBe('address');
+  });
+
   it('imports nothing from a file with a malformed last line', async () => {
     const rows = Array.from({ length: 6000 }, (_, index) => `-96,41,${index},A ST,,,,,,,`);
 

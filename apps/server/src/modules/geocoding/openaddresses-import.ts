@@ -46,7 +46,8 @@ function parseRecord(record: AddressRecord): StreetAddress | string {
   if (lat === null || lng === null) return 'LAT or LON is not in decimal degrees, such as -96.05';
   if (!/\d/.test(NUMBER) || STREET === '') return 'NUMBER or STREET is blank';
   if (`${STREET}${CITY}`.includes('\uFFFD')) return 'STREET or CITY is not UTF-8';
-  const streetLine = `${NUMBER.replace(/\.0+$/, '')} ${STREET}`;
+  // A spreadsheet writes the house number 1204 as 1,204 or 1204.0.
+  const streetLine = `${NUMBER.replace(/,(?=\d{3}\b)|\.0+$/g, '')} ${STREET}`;
   if (streetLine.length > MAX_NAME_LENGTH) {
     return `NUMBER and STREET have over ${MAX_NAME_LENGTH} characters`;
   }
