@@ -4,7 +4,7 @@ import path from 'node:path';
 import { APP_DIRECTORY, runExpo } from './run-expo';
 
 const PLATFORMS = ['ios', 'android'];
-const MAX_BUNDLE_BYTE_COUNT = 8_000_000;
+export const MAX_BUNDLE_BYTE_COUNT = 8_000_000;
 
 /** Source maps name each file from the repository root. */
 const ENTRY_SOURCE = '/apps/mobile/index.tsx';
@@ -14,7 +14,7 @@ function readJson(filePath: string) {
   return JSON.parse(readFileSync(filePath, 'utf8'));
 }
 
-function formatMegabytes(byteCount: number): string {
+export function formatMegabytes(byteCount: number): string {
   return `${(byteCount / 1_000_000).toFixed(2)} MB`;
 }
 
@@ -34,7 +34,7 @@ function checkBundle(platform: string, bundlePath: string): void {
   assert.ok(byteCount <= MAX_BUNDLE_BYTE_COUNT, `The ${platform} bundle exceeds its size limit`);
 }
 
-export function checkBundles(outputDirectory: string): void {
+export function exportBundles(outputDirectory: string): { platform: string; bundlePath: string }[] {
   runExpo(APP_DIRECTORY, [
     'export',
     ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
@@ -43,7 +43,13 @@ export function checkBundles(outputDirectory: string): void {
     outputDirectory,
   ]);
   const { fileMetadata } = readJson(path.join(outputDirectory, 'metadata.json'));
-  for (const platform of PLATFORMS) {
-    checkBundle(platform, path.join(outputDirectory, fileMetadata[platform].bundle));
-  }
+  return PLATFORMS.map((platform) => ({
+    platform,
+    bundlePath: path.join(outputDirectory, fileMetadata[platform].bundle),
+  }));
+}
+
+export function checkBundles(outputDirectory: string): void {
+  for (const { platform, bundlePath } of exportBundles(outputDirectory))
+    checkBundle(platform, bundlePath);
 }

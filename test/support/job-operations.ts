@@ -83,8 +83,9 @@ export async function saveJob(
 /** One insert per table, in an order that applies. Together they form one job. */
 export function createJobInserts(companyId: string): Record<InsertableTable, SyncOperation> {
   const equipment = createUnitInsert(companyId);
-  const [job_id, chamber_id, room_id, moisture_point_id, placement_id, visit_id] = Array.from(
-    { length: 6 },
+  const job_id = randomUUID();
+  const [chamber_id, room_id, moisture_point_id, placement_id, visit_id] = Array.from(
+    { length: 5 },
     () => randomUUID(),
   );
   const equipment_id = equipment.payload.id;
