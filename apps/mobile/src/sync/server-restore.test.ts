@@ -98,6 +98,27 @@ it("uploads a visit by itself once a teammate's phone has replayed its job", asy
   expect(await listSyncIssues(techPhone.database)).toEqual([]);
 });
 
+it('keeps a later edit when it replays one that was saved with the clock a day ahead', async () => {
+  let clockErrorMs = 0;
+  const clock = { now: () => new Date(Date.now() + clockErrorMs) };
+  const { admin, phone } = await createAdminPhone({ clock });
+  const { job_id } = await savePhoneJob(phone);
+  await syncPhones(phone);
+  await backUpServer();
+  clockErrorMs = 86_400_000;
+  await phone.save([updateRow('jobs', job_id, { name: 'Earlier edit' })]);
+  await syncPhones(phone);
+  getServer().clock.advance({ minutes: 1 });
+  await syncPhones(phone);
+  await phone.save([updateRow('jobs', job_id, { name: 'Later edit' })]);
+  await syncPhones(phone);
+  await restoreServer();
+
+  await syncPhones(phone);
+
+  expect((await admin.pullRow('jobs', job_id)).name).toBe('Later edit');
+});
+
 it('drops a lost row that no phone replays', async () => {
   const { admin, phone } = await createAdminPhone();
   const job = await savePhoneJob(phone);

@@ -19,12 +19,25 @@ const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 /** The rejections that another phone's replay can resolve. */
 const MISSING_ROW_CODES = ['not_found', 'reference_not_found'];
 
+/**
+ * The server clamped a future `updated_at` on arrival. Replayed with its original time, such an
+ * operation would win over every edit made since.
+ */
+async function clampSettledOperations({ connection }: Transaction): Promise<void> {
+  await connection.runAsync(
+    `UPDATE sync_queue SET body = json_set(body, '$.payload.updated_at', settled_at)
+     WHERE state = 'settled' AND body ->> '$.payload.updated_at' > settled_at`,
+    [],
+  );
+}
+
 export async function startReplay(
   transaction: Transaction,
   epoch: string,
   serverTime: string,
 ): Promise<void> {
   const { connection } = transaction;
+  await clampSettledOperations(transaction);
   await connection.runAsync(
     `UPDATE sync_queue SET state = 'pending' WHERE state IN ('applied', 'settled')`,
     [],
