@@ -32,7 +32,12 @@ export class Random {
   /** Returns a key with a probability proportional to its weight. */
   pickKey<Key extends string>(weights: Record<Key, number>): Key {
     const entries = Object.entries<number>(weights);
-    return this.pickItem(entries.flatMap(([key, weight]) => Array<Key>(weight).fill(key as Key)));
+    const totalWeight = entries.reduce((sum, [, weight]) => sum + weight, 0);
+    let remainder = this.getInteger(1, totalWeight);
+    for (const [key, weight] of entries) {
+      remainder -= weight;
+      if (remainder <= 0) return key as Key;
+    }
   }
 
   private getBytes(): Buffer {

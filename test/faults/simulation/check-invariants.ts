@@ -1,5 +1,5 @@
 /** The checks after a run, once the faults have stopped. Each returns its violations as text. */
-import { listDifferences, type StoredRows } from '../stored-rows';
+import { listDifferences, type StoredRow, type StoredRows } from '../stored-rows';
 import { LostWriteFinder } from './lost-writes';
 import type { SaveLedger } from './save-ledger';
 import type { SimulatedPhone } from './simulated-phone';
@@ -23,6 +23,30 @@ function listRejectionsAfterApplying({ network }: SimulatedPhone): string[] {
   return descriptions;
 }
 
+/** Screens read open jobs and their open placements from memory, not from SQLite. */
+function listMemoryDifferences({ device }: SimulatedPhone, serverRows: StoredRows): string[] {
+  const isOpenJob = (job: StoredRow) => job.deleted_at === null && job.completed_at === null;
+  const isOpenPlacement = ({ deleted_at, effective_removed_at, job_id }: StoredRow) =>
+    deleted_at === null &&
+    effective_removed_at === null &&
+    isOpenJob(serverRows.jobs.get(String(job_id)));
+  const listVersions = (rows) =>
+    rows
+      .map(({ id, updated_at }) => `${id} ${updated_at}`)
+      .sort()
+      .join();
+
+  return Object.entries({ jobs: isOpenJob, placements: isOpenPlacement }).flatMap(
+    ([table, isOpen]) => {
+      const actual = listVersions(device.database.store.getRows(table));
+      const expected = listVersions([...serverRows[table].values()].filter(isOpen));
+      return actual === expected
+        ? []
+        : `has ${table} [${actual}] in memory, expected [${expected}]`;
+    },
+  );
+}
+
 function listErrors({ network, unexpectedErrors, device }: SimulatedPhone): string[] {
   const { pendingCount } = device.database.store.getSyncStatus();
   return [
@@ -42,7 +66,10 @@ export async function listViolations(
     await phone.listIssueOperations(),
   );
   const descriptionsByKind: Record<ViolationKind, string[]> = {
-    divergence: await listDifferences(phone.device, serverRows),
+    divergence: [
+      ...(await listDifferences(phone.device, serverRows)),
+      ...listMemoryDifferences(phone, serverRows),
+    ],
     lost_write: lostWrites.map(
       ({ saveIndex, table, rowId, field, value }) =>
         `save ${saveIndex} set ${table} ${rowId} ${field} = ${value}, and the server has ${serverRows[table].get(rowId)?.[field]}`,

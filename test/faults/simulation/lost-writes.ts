@@ -93,6 +93,10 @@ function maySupersede(winner: Write, loser: Write, isUniqueValue: boolean): bool
   if (winner.isResubmitted || loser.isResubmitted) return true;
   const isEarlier = winner.saveIndex < loser.saveIndex;
   if (isEarlier && winner.phoneName === loser.phoneName) return false;
+  // A restore erases the time to which the server clamped an edit. The phone knows only when it
+  // received the result, so a replay may take any time until then.
+  const isTimeLost = winner.precedesRestore && !winner.isTimeCorrect;
+  if (isTimeLost && winner.syncedSaveCount > loser.saveIndex) return true;
   if (isEarlier && isUniqueValue && loser.previousValue === winner.value) return false;
   // Of two edits that did not see each other, a wrong clock may make either the later one.
   return !isEarlier || !winner.isTimeCorrect || !loser.isTimeCorrect;

@@ -24,6 +24,10 @@ export interface Write {
   /** Set when the user retried or moved it, which makes it a later action than its save. */
   isResubmitted?: boolean;
   isDiscarded?: boolean;
+  /** The ledger's `saveCount` when the phone first finished a sync after this write. */
+  syncedSaveCount?: number;
+  /** Set when the server was restored after this write. */
+  precedesRestore?: boolean;
 }
 
 export type IssueOperation = SyncIssue['operations'][number];
@@ -54,6 +58,16 @@ export class SaveLedger {
       };
     }
     return { ...session, database };
+  }
+
+  recordSync(phoneName: string): void {
+    for (const write of this.writes) {
+      if (write.phoneName === phoneName) write.syncedSaveCount ??= this.saveCount;
+    }
+  }
+
+  recordRestore(): void {
+    for (const write of this.writes) write.precedesRestore = true;
   }
 
   recordDiscard(phoneName: string, operations: IssueOperation[]): void {

@@ -179,6 +179,7 @@ export class SimulatedPhone {
   private async runSync(): Promise<void> {
     try {
       await this.device.session.sync.syncOrThrow();
+      this.options.ledger.recordSync(this.name);
     } catch (error) {
       if (!(error instanceof ApiError)) this.unexpectedErrors.push(error);
       if (error.code === 'unauthorized') this.options.recordEvent('session:expired');

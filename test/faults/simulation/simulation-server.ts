@@ -10,6 +10,10 @@ export async function startSimulationServer() {
   const server = await startTestServer({ clock, mailer: { send: async () => {} } });
   const client = new pg.Client(server.databaseUrl);
   await client.connect();
+  // No simulated fault stops PostgreSQL, so new connections need not wait for the disk.
+  await client.query(`ALTER DATABASE ${client.database} SET synchronous_commit = off`);
+  await server.stop();
+  await server.start();
   const commitGate = new CommitGate();
   commitGate.attachToPool(server.context.pool);
 

@@ -66,8 +66,7 @@ export const VISIT_ACTIONS: Record<string, Action> = {
     ({ visits }) => visits,
     (visit, { session, random, records }) => {
       const entry = records.work_entries.find(({ visit_id }) => visit_id === visit.id);
-      return saveWorkEntry(session, visit, entry?.id, {
-        action: 'extraction',
+      return saveWorkEntry(session, visit, entry ?? { action: 'extraction' }, {
         chamber_id: random.pickItem(records.chambers)?.id ?? null,
         note: random.createText(),
         isAsbestosChecked: false,
