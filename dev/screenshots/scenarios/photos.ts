@@ -1,7 +1,12 @@
+import type { Page } from 'playwright-core';
+import { createDelete } from '../../../test/support/api-client';
 import { saveRow } from '../../../test/support/job-operations';
+import { DEMO_NOW } from '../../demo/demo-time';
 import { drawDemoPhoto } from '../../demo/draw-demo-photo';
+import { createOperation } from '../../demo/job-operations';
 import type { Scenario, ScenarioContext } from '../scenario';
 
+const ZOOM_DURATION_MS = 800;
 const LONG_CAPTION =
   'Supply line behind the washer split at the crimp. The customer shut the main valve at about 6 AM, and water had by then reached the den and the basement ceiling below it.';
 
@@ -15,6 +20,18 @@ async function pickFiles({ page, press }: ScenarioContext, buffers: Buffer[]): P
 
 const drawPhoto = (): Promise<Buffer> =>
   drawDemoPhoto({ wall: 'slate', floor: 'carpet', subjects: ['stain', 'airMover'] }, 1200);
+
+async function swipeToNextPhoto({ mouse }: Page): Promise<void> {
+  await mouse.move(340, 420);
+  await mouse.down();
+  await mouse.move(30, 420, { steps: 12 });
+  await mouse.up();
+}
+
+async function zoomIn(page: Page): Promise<void> {
+  await page.mouse.dblclick(200, 420, { delay: 40 });
+  await page.waitForTimeout(ZOOM_DURATION_MS);
+}
 
 /** Answers every upload with the server's error object. */
 async function failUploads({ page }: ScenarioContext, status: number, code: string): Promise<void> {
@@ -42,10 +59,7 @@ export const scenarios: Scenario[] = [
       await waitForText('2 of 8');
       await capture('viewer');
 
-      await page.mouse.move(340, 320);
-      await page.mouse.down();
-      await page.mouse.move(30, 320, { steps: 12 });
-      await page.mouse.up();
+      await swipeToNextPhoto(page);
       await waitForText('3 of 8');
       await press('Edit caption');
       await fill('Caption', LONG_CAPTION);
@@ -54,8 +68,7 @@ export const scenarios: Scenario[] = [
       await page.getByText('Photo details').waitFor({ state: 'hidden' });
       await capture('viewer-long-caption');
       await press('Next photo');
-      await page.mouse.dblclick(200, 320, { delay: 40 });
-      await page.waitForTimeout(600);
+      await zoomIn(page);
       await capture('viewer-zoomed');
 
       await open(`/jobs/${maple.id}/points/${maple.getPointId(8)}`);
@@ -70,6 +83,37 @@ export const scenarios: Scenario[] = [
       await open(`/jobs/${birchwood.id}/photos`);
       await waitForText('No photos yet');
       await capture('empty');
+    },
+  },
+  {
+    name: 'viewer during sync',
+    account: 'admin',
+    async run({ open, press, waitForText, capture, demo, page, user }) {
+      const { maple } = demo.jobs;
+      const { photos = [] } = await user.pull(maple.id);
+      const findId = (caption: string): string =>
+        photos.find((photo) => photo.caption.startsWith(caption))?.id ?? '';
+      const id = findId('Drywall cut out');
+      await open(`/jobs/${maple.id}/photos/${id}`);
+      await page.locator('img').nth(3).waitFor();
+      await zoomIn(page);
+      await user.save(createOperation('photos', DEMO_NOW, { id, caption: 'Open wall' }));
+      await waitForText('Open wall');
+      await capture('zoomed-after-edit');
+
+      await user.save(createDelete('photos', findId('Drying the open wall')));
+      await waitForText('1 of 7');
+      await capture('previous-deleted');
+      await swipeToNextPhoto(page);
+      for (let position = 2; position < 7; position++) {
+        await waitForText(`${position} of 7`);
+        await press('Next photo');
+      }
+      await press('Delete photo');
+      await capture('confirm-deletion');
+      await press('Delete');
+      await waitForText('6 of 6');
+      await capture('last-deleted');
     },
   },
   {

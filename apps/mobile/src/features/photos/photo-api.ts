@@ -1,5 +1,4 @@
 /** The transfers of a photo's files. A failed transfer rejects with `ApiError` or `DiskFullError`. */
-import { errorResponseSchema } from '@drying/protocol/errors';
 import {
   PHOTO_CONTENT_TYPE,
   photoUploadResponseSchema,
@@ -7,57 +6,14 @@ import {
 } from '@drying/protocol/photos';
 import type { ApiClient } from '../../api/api-client';
 import { ApiError } from '../../api/api-error';
-import {
-  DiskFullError,
-  TransferTimeoutError,
-  type FilePath,
-  type Files,
-  type TransferOptions,
-  type TransferResponse,
-} from '../../platform/files';
+import { runTransfer } from '../../api/file-transfer';
+import type { FilePath, Files } from '../../platform/files';
 import { getPhotoRoute } from './photo-paths';
-
-export const PHOTO_INACTIVITY_TIMEOUT_MS = 30_000;
 
 export interface PhotoTransfer {
   photoId: string;
   path: FilePath;
   signal?: AbortSignal;
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
-  }
-}
-
-/** Returns the JSON body of a 200 response, or null when it has none. */
-async function runTransfer(
-  api: ApiClient,
-  route: string,
-  { path, signal }: PhotoTransfer,
-  send: (options: TransferOptions) => Promise<TransferResponse>,
-): Promise<unknown> {
-  const { status, body } = await send({
-    url: api.getUrl(route),
-    token: api.getToken() ?? '',
-    path,
-    signal,
-    inactivityTimeoutMs: PHOTO_INACTIVITY_TIMEOUT_MS,
-  }).catch((cause: unknown) => {
-    if (cause instanceof DiskFullError) throw cause;
-    const kind = cause instanceof TransferTimeoutError ? 'timeout' : 'network';
-    throw new ApiError({ kind }, `the transfer of ${route} got no response`, { cause });
-  });
-  if (status === 200) return parseJson(body);
-
-  const details = errorResponseSchema.safeParse(parseJson(body)).data?.error;
-  throw new ApiError(
-    { kind: 'http', status, code: details?.code ?? null },
-    details?.message ?? `the transfer of ${route} answered ${status}`,
-  );
 }
 
 export async function uploadPhotoFile(

@@ -1,4 +1,13 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import {
+  createContext,
+  memo,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import {
   fitContainer,
@@ -19,6 +28,7 @@ import type { PhotoItem } from './use-photo-items';
 /** The photo on screen and one on each side. */
 const MOUNTED_PAGE_COUNT = 3;
 const MAX_ZOOM_SCALE = 3.5;
+const NO_SIZE: Size<number> = { width: 0, height: 0 };
 
 interface PageProps {
   item: PhotoItem;
@@ -68,6 +78,46 @@ function Page({ item, pageSize }: PageProps): ReactElement {
   );
 }
 
+const PagesContext = createContext<{ items: PhotoItem[]; pageSize: Size<number> }>({
+  items: [],
+  pageSize: NO_SIZE,
+});
+
+function CurrentPage({ photoId }: { photoId: string }): ReactElement | null {
+  const { items, pageSize } = useContext(PagesContext);
+  const item = items.find(({ photo }) => photo.id === photoId);
+  return item ? <Page item={item} pageSize={pageSize} /> : null;
+}
+
+interface ZoomGalleryProps {
+  ref: Ref<GalleryRefType>;
+  photoIds: string[];
+  initialIndex: number;
+  onIndexChange: (index: number) => void;
+}
+
+/**
+ * Each render of `Gallery` resets its zoom, so it renders only when `photoIds` differ, and its pages
+ * read everything else from `PagesContext`. It also keeps its first `onIndexChange`.
+ */
+const ZoomGallery = memo(
+  function ZoomGallery({ photoIds, ...galleryProps }: ZoomGalleryProps): ReactElement {
+    return (
+      <Gallery
+        data={photoIds}
+        keyExtractor={(photoId) => photoId}
+        renderItem={(photoId) => <CurrentPage photoId={photoId} />}
+        windowSize={MOUNTED_PAGE_COUNT}
+        maxScale={MAX_ZOOM_SCALE}
+        gap={SPACING.lg}
+        tapOnEdgeToItem={false}
+        {...galleryProps}
+      />
+    );
+  },
+  (previous, next) => previous.photoIds.join() === next.photoIds.join(),
+);
+
 interface PhotoPagerProps {
   items: PhotoItem[];
   index: number;
@@ -77,22 +127,21 @@ interface PhotoPagerProps {
 /** Swipes between photos, and zooms by pinch or double tap. */
 export function PhotoPager({ items, index, onIndexChange }: PhotoPagerProps): ReactElement {
   const styles = useStyles();
-  const [pageSize, setPageSize] = useState<Size<number>>({ width: 0, height: 0 });
+  const [pageSize, setPageSize] = useState(NO_SIZE);
   const gallery = useRef<GalleryRefType>(null);
-  const swipedIndex = useRef(index);
-  // The gallery keeps its own index, and must follow a button press or a change of `items`.
-  useEffect(() => {
-    if (index !== swipedIndex.current) gallery.current?.setIndex(index);
-    swipedIndex.current = index;
-  }, [index]);
-
-  // The gallery keeps the first callback that it receives, so this one reads the latest.
+  const galleryIndex = useRef(index);
   const latestOnIndexChange = useRef(onIndexChange);
   useEffect(() => {
     latestOnIndexChange.current = onIndexChange;
   });
+  // The gallery keeps its own index, and must follow a button press or a change of `items`.
+  useEffect(() => {
+    if (index !== galleryIndex.current) gallery.current?.setIndex(index);
+    galleryIndex.current = index;
+  }, [index]);
+
   function handleIndexChange(newIndex: number): void {
-    swipedIndex.current = newIndex;
+    galleryIndex.current = newIndex;
     latestOnIndexChange.current(newIndex);
   }
 
@@ -103,18 +152,14 @@ export function PhotoPager({ items, index, onIndexChange }: PhotoPagerProps): Re
         setPageSize({ width: layout.width, height: layout.height })
       }
     >
-      <Gallery
-        ref={gallery}
-        data={items}
-        keyExtractor={({ photo }) => photo.id}
-        renderItem={(item) => <Page item={item} pageSize={pageSize} />}
-        initialIndex={index}
-        onIndexChange={handleIndexChange}
-        windowSize={MOUNTED_PAGE_COUNT}
-        maxScale={MAX_ZOOM_SCALE}
-        gap={SPACING.lg}
-        tapOnEdgeToItem={false}
-      />
+      <PagesContext value={{ items, pageSize }}>
+        <ZoomGallery
+          ref={gallery}
+          photoIds={items.map(({ photo }) => photo.id)}
+          initialIndex={index}
+          onIndexChange={handleIndexChange}
+        />
+      </PagesContext>
     </View>
   );
 }

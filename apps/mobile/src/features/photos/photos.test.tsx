@@ -101,6 +101,18 @@ describe('adding photos', () => {
   });
 });
 
+it("counts a photo that is not uploaded in its job's pending badge", async () => {
+  const { admin, galleryPath } = await createJob();
+  const phone = await launchApp(admin, galleryPath);
+  phone.pickerQueues.images.push(Buffer.from('not an image'));
+  await press('Add photos from library');
+  await screen.findByText('1 photo could not be uploaded');
+
+  await navigate('/');
+
+  expect(await screen.findByText(/^1 to /)).toBeOnTheScreen();
+});
+
 describe('without a connection', () => {
   async function addPhotosOffline() {
     const fixture = await createJob();
