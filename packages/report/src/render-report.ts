@@ -3,6 +3,7 @@ import { h } from 'preact';
 import { render } from 'preact-render-to-string';
 import { NoticePage, type Notice } from './document/notice-page';
 import { ReportPage } from './document/report-page';
+import { createFontScaleStyles } from './document/styles';
 import type { DryingLog } from './drying-log';
 
 const DOCTYPE = '<!doctype html>';
@@ -18,6 +19,11 @@ export interface ReportImages {
 
 export function renderReport(log: DryingLog, images: ReportImages): string {
   return DOCTYPE + render(h(ReportPage, { log, images }));
+}
+
+/** Scales the text of a rendered report on screen, without rendering it again. */
+export function scaleReportText(html: string, fontScale: number): string {
+  return html.replace('</head>', `<style>${createFontScaleStyles(fontScale)}</style></head>`);
 }
 
 export function renderNoticePage(notice: Notice): string {

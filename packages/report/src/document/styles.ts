@@ -17,6 +17,9 @@ export const COLORS = {
   warningTint: '#FFF0D1',
 };
 
+const SCREEN_FONT_SIZE_PCT = 87.5;
+const MIN_SINGLE_COLUMN_FONT_SCALE = 1.5;
+
 export const FONT_FAMILY = 'Inter, system-ui, sans-serif';
 
 const FONT_FACES = interFont.faces
@@ -32,7 +35,7 @@ const COLOR_VARIABLES = Object.entries(COLORS)
 
 /** Lengths are in rem, so that one root size sets the density of each medium. */
 export const BASE_STYLES = `${FONT_FACES}
-:root { ${COLOR_VARIABLES} color-scheme: only light; font-size: 87.5%; -webkit-text-size-adjust: 100%; }
+:root { ${COLOR_VARIABLES} color-scheme: only light; font-size: ${SCREEN_FONT_SIZE_PCT}%; -webkit-text-size-adjust: 100%; }
 * { box-sizing: border-box; margin: 0; }
 body { font: 1rem/1.4 ${FONT_FAMILY}; color: var(--text); background: var(--surface); overflow-wrap: anywhere; text-rendering: geometricPrecision; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 h1, h2, h3, th, strong { font-weight: 600; }
@@ -137,6 +140,18 @@ tr:has(+ .group) { break-before: avoid; }
   th, td { padding-top: 0.3rem; padding-bottom: 0.3rem; }
 }
 `;
+
+/** Enlarged text leaves a phone room for only one column of the summary. */
+export function createFontScaleStyles(fontScale: number): string {
+  const rootStyles = `@media screen { :root { font-size: ${SCREEN_FONT_SIZE_PCT * fontScale}%; } }`;
+  if (fontScale < MIN_SINGLE_COLUMN_FONT_SCALE) return rootStyles;
+  return `${rootStyles}
+@media screen and (max-width: 699px) {
+  .company { flex-direction: column; align-items: flex-start; }
+  .facts, .stats { grid-template-columns: minmax(0, 1fr); }
+  .text { min-width: 5.4rem; }
+}`;
+}
 
 /** Escapes every character that could end the string or the style element. */
 function toCssString(text: string): string {

@@ -1,4 +1,5 @@
 import type { JobRecords } from '@drying/protocol/tables';
+import { scaleReportText } from '@drying/report/render-report';
 import Fan from 'lucide-react-native/icons/fan';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Share from 'lucide-react-native/icons/share';
@@ -16,6 +17,7 @@ import { OfflineBadge } from '../../ui/offline-badge';
 import { Screen, ScreenFooter } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { Notice } from '../../ui/notice';
+import { useFontScale } from '../../ui/text-scale';
 import { createThemedStyles, SPACING } from '../../ui/theme';
 import { useAction } from '../../ui/use-action';
 import { JobLoader } from '../jobs/job-loader';
@@ -26,6 +28,7 @@ function Preview({ source }: { source: ReportSource }): ReactElement {
   const styles = useStyles();
   const { HtmlView } = source.services.views;
   const { state, isOutdated, rebuild } = useReportPreview(source);
+  const fontScale = useFontScale();
 
   if (state.status === 'loading') return <LoadingState label="Preparing the report…" />;
   if (state.status === 'failed') {
@@ -47,7 +50,7 @@ function Preview({ source }: { source: ReportSource }): ReactElement {
           />
         </View>
       )}
-      <HtmlView html={state.html} style={styles.document} />
+      <HtmlView html={scaleReportText(state.html, fontScale)} style={styles.document} />
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { SAMPLE_IMAGE } from '../../../../../test/support/fake-hardware';
 import { navigate, press } from '../../../../../test/support/interactions';
 import { saveJob, saveRow } from '../../../../../test/support/job-operations';
@@ -51,6 +52,14 @@ describe('the Report screen', () => {
     await openReportOffline();
 
     expect(await findPreviewHtml()).toContain('Basement, affected air');
+  });
+
+  it('previews the report at the system text size', async () => {
+    await openReportOffline();
+
+    const { fontScale } = Dimensions.get('window');
+    expect(fontScale).toBe(2);
+    expect(await findPreviewHtml()).toContain(':root { font-size: 175%; }');
   });
 
   it('shares the PDF under the name of the job', async () => {

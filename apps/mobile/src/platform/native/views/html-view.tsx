@@ -8,6 +8,8 @@ export default function HtmlView({ html, style }: HtmlViewProps): ReactElement {
       source={{ html }}
       containerStyle={style}
       javaScriptEnabled={false}
+      // Only Android applies the system text size by itself, so the document applies it on both.
+      textZoom={100}
       // The library opens a URL outside this list in the browser, without asking the handler below.
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={({ url }) => url.startsWith('about:blank')}
