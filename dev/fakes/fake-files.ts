@@ -59,8 +59,8 @@ export function createFakeFiles(store: FileStore, sendRequest: typeof fetch): Fi
     },
     delete: store.delete,
     async deleteDirectory(directory) {
-      const paths = store.listPaths().filter((path) => path.startsWith(`${directory}/`));
-      await Promise.all(paths.map(store.delete));
+      const filePaths = store.listPaths().filter((path) => path.startsWith(`${directory}/`));
+      await Promise.all(filePaths.map(store.delete));
     },
     async upload(options) {
       const body = getBytes(options.path);

@@ -45,7 +45,7 @@ export const scenarios: Scenario[] = [
       await capture('labels');
       await press('2⅝ × 1 in');
       await press('Clear');
-      await fill(/^Search serial/, 'forklift');
+      await fill('Search units', 'forklift');
       await capture('labels-no-match');
 
       await open('/inventory/import');
@@ -84,14 +84,12 @@ export const scenarios: Scenario[] = [
       await press('Try again');
       await waitForText('Downloading');
       await capture('company-export-downloading');
-      // On a slow machine the request has timed out by now.
-      await open('/company');
-      await open('/company/export');
+      await press('Cancel');
       await page.unroute('**/company/export');
 
       await press('Export');
       await waitForText('Your export is ready');
-      await page.keyboard.press('Escape');
+      await press('Close');
       await capture('company-export-ready');
     },
   },

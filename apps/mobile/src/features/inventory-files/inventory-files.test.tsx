@@ -83,7 +83,7 @@ describe('QR labels', () => {
     const { phone } = await launchWithUnits('/inventory/labels');
 
     await press('Clear');
-    await fill(/^Search serial/, 'heater');
+    await fill('Search units', 'heater');
     await press('Select all');
     await press('Make 1 label');
 

@@ -69,7 +69,7 @@ export function LabelsScreen(): ReactElement {
       <Text variant="caption" color="muted" align="center">
         {`${sheetSize} to a sheet: Avery ${paperNumber}, or waterproof ${waterproofNumber}.\nPrint at actual size (100 %).`}
       </Text>
-      <SearchField label="Search serial, model or type" value={search} onChange={setSearch} />
+      <SearchField label="Search units" value={search} onChange={setSearch} />
       <SectionHeader
         title={`${formatNumber(labelCount)} of ${formatNumber(units.length)} selected · ${formatCount(Math.ceil(labelCount / sheetSize), 'sheet')}`}
         action={
