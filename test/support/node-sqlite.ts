@@ -16,17 +16,29 @@ export function createTemporaryDirectory(): string {
   return mkdtempSync(join(temporaryRoot, 'phone-'));
 }
 
+/**
+ * better-sqlite3's addon keeps the error class of the first Jest file that loads it. In the
+ * process's later files, that class fails `instanceof Error`.
+ */
+function runWithPlainError<Result>(run: () => Result): Result {
+  try {
+    return run();
+  } catch (error) {
+    throw new Error((error as Error).message, { cause: error });
+  }
+}
+
 function openConnection(path: string): SqliteConnection {
   const database = new BetterSqlite(path);
   return {
     async execAsync(source) {
-      database.exec(source);
+      runWithPlainError(() => database.exec(source));
     },
     async runAsync(source, params) {
-      return database.prepare(source).run(params);
+      return runWithPlainError(() => database.prepare(source).run(params));
     },
     async getAllAsync<Result>(source: string, params: SqlValue[]) {
-      return database.prepare(source).all(params) as Result[];
+      return runWithPlainError(() => database.prepare(source).all(params) as Result[]);
     },
     async closeAsync() {
       database.close();

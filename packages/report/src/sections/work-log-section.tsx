@@ -11,7 +11,7 @@ import { Section, type SectionProps } from '../document/layout';
 import type { DryingLog } from '../drying-log';
 
 const COLUMNS: Column[] = [
-  { label: 'Entry', kind: 'time' },
+  { label: 'Entry', kind: 'text' },
   { label: 'Details', kind: 'text' },
   { label: 'Quantity', kind: 'number' },
 ];
@@ -65,7 +65,6 @@ export function WorkLogSection({ log }: SectionProps): VNode | null {
       detail={totalMinutes > 0 ? `${formatDuration(totalMinutes)} logged on site` : undefined}
     >
       <DataTable
-        isStacked
         columns={COLUMNS}
         rows={rows}
         notes={[

@@ -42,9 +42,10 @@ function SignForm({ records, kind }: { records: JobRecords; kind: SignatureKind 
   // An admin's edit can sync while the customer reads. The text on screen is the one that is signed.
   const [wording] = useState(() => getSignatureWording(company, kind));
   const [strokes, setStrokes] = useState<Stroke[]>([]);
+  const isFirstSigner = !records.signatures.some((signature) => signature.kind === kind);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(signerSchema),
-    defaultValues: { signer_name: job.customer_name },
+    defaultValues: { signer_name: isFirstSigner ? job.customer_name : '' },
   });
   const { isDirty, isSubmitted } = formState;
   const inkError = getSignatureError(strokes);
@@ -84,16 +85,17 @@ function SignForm({ records, kind }: { records: JobRecords; kind: SignatureKind 
       </ScreenContent>
       {/* Unlike a ScreenFooter, this panel stays under the keyboard, where it hides no field. */}
       <View style={[styles.panel, { paddingBottom: Math.max(bottom, SPACING.md) }]}>
-        <SignaturePad
-          strokes={strokes}
-          isInvalid={isSubmitted && inkError !== null}
-          onAddStroke={(stroke) => setStrokes((previous) => [...previous, stroke])}
-        />
+        {/* Above the pad, so that the pad stays under the finger when the error clears. */}
         {isSubmitted && inkError && (
           <Text role="alert" variant="note" color="danger" maxScale={1.3}>
             {inkError}
           </Text>
         )}
+        <SignaturePad
+          strokes={strokes}
+          isInvalid={isSubmitted && inkError !== null}
+          onAddStroke={(stroke) => setStrokes((previous) => [...previous, stroke])}
+        />
         <Row align="stretch">
           <Button
             variant="tinted"
