@@ -313,6 +313,20 @@ describe('delete', () => {
 });
 
 describe('local values', () => {
+  it('wake no job, list or sync, although every keypad press stores a draft', async () => {
+    const { job_id } = await savePhoneJob(database);
+    await holdJob(job_id);
+    const listener = vi.fn();
+    database.jobRecords.subscribe(job_id, listener);
+    database.store.subscribeToOpenJobs(listener);
+    database.store.subscribeToSyncStatus(listener);
+    database.addSaveListener(listener);
+
+    await database.setLocalValue('draft', { entries: {} });
+
+    expect(listener).not.toHaveBeenCalled();
+  });
+
   it('survive a restart', async () => {
     await database.setLocalValue('draft/1', { rh: '5' });
     await reopenDatabase();

@@ -62,17 +62,16 @@ export async function loadSummaries(connection: SqliteConnection): Promise<Summa
   return new Map(records.map((record) => [record.job_id, JSON.parse(record.summary)]));
 }
 
-/** Recomputes and stores the summaries that the transaction's changes affect. */
-export async function refreshSummaries({
-  connection,
-  changedJobIds,
-  changedTables,
-}: Transaction): Promise<SummaryChanges> {
+/** Recomputes and stores the summaries of `jobIds`, and of every job if the company changed. */
+export async function refreshSummaries(
+  { connection, changedTables }: Transaction,
+  jobIds: string[],
+): Promise<SummaryChanges> {
   // The company's tolerances set the dry goals of every job.
   const isCompanyChanged = changedTables.has('companies');
-  if (changedJobIds.size === 0 && !isCompanyChanged) return new Map();
+  if (jobIds.length === 0 && !isCompanyChanged) return new Map();
 
-  const jobIdsJson = JSON.stringify([...changedJobIds]);
+  const jobIdsJson = JSON.stringify(jobIds);
   const openJobs = isCompanyChanged
     ? await findRows(connection, 'jobs', 'completed_at IS NULL', [])
     : await findRows(connection, 'jobs', `completed_at IS NULL AND id ${IN_JSON_LIST}`, [

@@ -25,6 +25,9 @@ const HELD_ROW_CONDITIONS: Record<MemoryTableName, string> = {
   alert_events: 'cleared_at IS NULL',
 };
 
+/** The fields that `summarizeJob` reads, and those that decide whether a job has a summary. */
+const SUMMARIZED_JOB_FIELDS = ['loss_class', 'category', 'completed_at', 'deleted_at'] as const;
+
 async function loadTable(
   connection: SqliteConnection,
   table: MemoryTableName,
@@ -50,6 +53,16 @@ function isOpenJobSetChanged({ changedRows }: Transaction, store: MemoryStore): 
   });
 }
 
+/** The server's answer to every visit updates the job's counts, which no summary reads. */
+function listStaleSummaryIds(transaction: Transaction, store: MemoryStore): string[] {
+  return [...transaction.changedJobIds].filter((id) => {
+    const previous = store.getRow('jobs', id);
+    const current = transaction.changedRows.get('jobs')?.get(id);
+    if (!previous || !current || transaction.jobIdsWithChangedChildren.has(id)) return true;
+    return SUMMARIZED_JOB_FIELDS.some((field) => previous[field] !== current[field]);
+  });
+}
+
 /** Returns the whole content of the store. Computes the summaries that are not stored. */
 export async function loadInitialMemory(transaction: Transaction): Promise<MemoryUpdate> {
   const { connection } = transaction;
@@ -57,10 +70,11 @@ export async function loadInitialMemory(transaction: Transaction): Promise<Memor
   for (const table of MEMORY_TABLE_NAMES) tables.push(await loadTable(connection, table));
 
   const summaries = await loadSummaries(connection);
-  for (const job of tables.find(({ table }) => table === 'jobs')?.rows ?? []) {
-    if (!summaries.has(job.id)) transaction.changedJobIds.add(job.id);
+  const jobs = tables.find(({ table }) => table === 'jobs')?.rows ?? [];
+  const missingJobIds = jobs.map(({ id }) => id).filter((id) => !summaries.has(id));
+  for (const [id, summary] of await refreshSummaries(transaction, missingJobIds)) {
+    summaries.set(id, summary);
   }
-  for (const [id, summary] of await refreshSummaries(transaction)) summaries.set(id, summary);
   return { tables, summaries, queueCounts: await countQueuedSaves(connection) };
 }
 
@@ -82,7 +96,7 @@ export async function loadMemoryUpdate(
   }
   return {
     tables,
-    summaries: await refreshSummaries(transaction),
+    summaries: await refreshSummaries(transaction, listStaleSummaryIds(transaction, store)),
     queueCounts: changedTables.has('sync_queue') ? await countQueuedSaves(connection) : null,
   };
 }

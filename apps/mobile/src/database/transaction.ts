@@ -20,6 +20,8 @@ export class Transaction {
   readonly changedRows = new Map<TableName, Map<string, AnyRow | null>>();
   readonly changedTables = new Set<ObservedTable>();
   readonly changedJobIds = new Set<string>();
+  /** The jobs with a changed row other than the job's own. */
+  readonly jobIdsWithChangedChildren = new Set<string>();
   hasQueuedOperations = false;
 
   constructor(
@@ -52,6 +54,8 @@ export class Transaction {
   ): void {
     getOrCreate(this.changedRows, table, () => new Map()).set(id, row);
     this.changedTables.add(table);
-    if (jobId !== null) this.changedJobIds.add(jobId);
+    if (jobId === null) return;
+    this.changedJobIds.add(jobId);
+    if (table !== 'jobs') this.jobIdsWithChangedChildren.add(jobId);
   }
 }

@@ -11,6 +11,14 @@ export function listColumns(columns: string[]): RawBuilder<unknown> {
   return sql.raw(columns.map((column) => `"${column}"`).join(', '));
 }
 
+/**
+ * The subquery hides the id from the planner. It would expect no rows of a company that is newer
+ * than its statistics, and then scan all of that company's rows by the primary key.
+ */
+export function matchCompany(companyId: string): Condition {
+  return sql`company_id = (SELECT ${companyId}::uuid)`;
+}
+
 export function matchIds(column: string, ids: Iterable<string>): Condition {
   return sql`${sql.ref(column)} = ANY(${[...ids]}::uuid[])`;
 }
@@ -41,7 +49,7 @@ export class CompanyRepository {
   ): Promise<Row<Name>[]> {
     const { rows } = await sql<Row<Name>>`
       SELECT ${listColumns(ROW_COLUMNS[table])} FROM ${sql.table(table)}
-      WHERE company_id = ${this.companyId} AND deleted_at IS NULL AND (${condition})
+      WHERE ${matchCompany(this.companyId)} AND deleted_at IS NULL AND (${condition})
       ORDER BY created_at, id
     `.execute(this.database);
     return rows;
@@ -54,7 +62,7 @@ export class CompanyRepository {
   ): Promise<StoredRow<Name>[]> {
     const { rows } = await sql<StoredRow<Name>>`
       SELECT ${listColumns(ROW_COLUMNS[table])}, field_versions FROM ${sql.table(table)}
-      WHERE company_id = ${this.companyId} AND (${condition})
+      WHERE ${matchCompany(this.companyId)} AND (${condition})
     `.execute(this.database);
     return rows;
   }

@@ -4,7 +4,7 @@ import { getJobStatus } from '@drying/domain/job-status';
 import { countPoints, evaluatePoints } from '@drying/domain/moisture-progress';
 import type { Row } from '@drying/protocol/tables';
 import { sql } from 'kysely';
-import { matchIds, type Condition } from '../../database/company-repository';
+import { matchCompany, matchIds, type Condition } from '../../database/company-repository';
 import type { CompanyTransaction } from '../../database/company-transaction';
 
 const SOURCE_TABLES = [
@@ -28,24 +28,23 @@ function matchLatestMoistureReadings(companyId: string, jobIds: Set<string>): Co
     WITH job_readings AS MATERIALIZED (
       SELECT id, moisture_point_id, visit_id, source, taken_at, created_at, supersedes_id, voided
       FROM moisture_readings
-      WHERE company_id = ${companyId} AND ${matchIds('job_id', jobIds)} AND deleted_at IS NULL
+      WHERE ${matchCompany(companyId)} AND ${matchIds('job_id', jobIds)} AND deleted_at IS NULL
     ),
     corrected_ids AS (
       SELECT unnest(ARRAY[id, supersedes_id]) AS id FROM job_readings WHERE supersedes_id IS NOT NULL
-    ),
-    on_site_visits AS MATERIALIZED (
-      SELECT id AS visit_id, visited_at FROM visits
-      WHERE company_id = ${companyId} AND ${matchIds('job_id', jobIds)}
-        AND deleted_at IS NULL AND NOT remote
     )
     SELECT id FROM corrected_ids
     UNION ALL (
-      SELECT DISTINCT ON (moisture_point_id) id
-      FROM job_readings LEFT JOIN on_site_visits USING (visit_id)
+      SELECT DISTINCT ON (moisture_point_id) id FROM job_readings AS reading
       WHERE NOT voided AND id NOT IN (SELECT id FROM corrected_ids)
-      ORDER BY moisture_point_id,
-        coalesce(CASE WHEN source <> 'gateway' THEN visited_at END, taken_at) DESC,
-        created_at DESC, id DESC
+      ORDER BY moisture_point_id, coalesce(
+        (
+          SELECT visited_at FROM visits
+          WHERE reading.source <> 'gateway' AND ${matchCompany(companyId)} AND id = reading.visit_id
+            AND deleted_at IS NULL AND NOT remote
+        ),
+        taken_at
+      ) DESC, created_at DESC, id DESC
     )
   ))`;
 }

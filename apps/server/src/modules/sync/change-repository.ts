@@ -8,7 +8,11 @@ import {
   type TableName,
 } from '@drying/protocol/tables';
 import { sql, type RawBuilder } from 'kysely';
-import { listColumns, type CompanyRepository } from '../../database/company-repository';
+import {
+  listColumns,
+  matchCompany,
+  type CompanyRepository,
+} from '../../database/company-repository';
 import type { ChangeRange } from '../../database/company-transaction';
 import { ROW_COLUMNS } from '../../database/schema';
 
@@ -57,7 +61,7 @@ function selectSourceRows(
       : sql`true`;
   return sql`
     ${sql.table(table)} AS source
-    WHERE company_id = ${companyId} AND ${sql.raw(condition)}
+    WHERE ${matchCompany(companyId)} AND ${sql.raw(condition)}
       AND change_number > scope.after AND change_number <= scope.through AND ${isIncluded}
     ORDER BY change_number`;
 }

@@ -1,5 +1,6 @@
 /** Loads every row that a push can touch, with a number of queries that its size does not affect. */
 import { idSchema } from '@drying/protocol/fields';
+import { isReadingTable } from '@drying/protocol/sync';
 import { JOB_TABLE_NAMES, TABLE_NAMES, type TableName } from '@drying/protocol/tables';
 import type { CompanyTransaction } from '../../database/company-transaction';
 import type { Operation } from './operation';
@@ -68,6 +69,9 @@ export async function loadWorkingSet(
     for (const table of jobTables) jobIdsByTable[table].add(jobId);
   }
   await rows.load('jobs', 'id', unloadedJobIds);
-  for (const table of JOB_TABLE_NAMES) await rows.load(table, 'job_id', jobIdsByTable[table]);
+  for (const table of JOB_TABLE_NAMES) {
+    if (isReadingTable(table)) await rows.loadOnePerReference(table, jobIdsByTable[table]);
+    else await rows.load(table, 'job_id', jobIdsByTable[table]);
+  }
   return rows;
 }

@@ -1,6 +1,12 @@
 /** The rows that one push reads and writes, held in memory until they are stored in bulk. */
-import { TABLE_NAMES, type RowMetadata, type TableName } from '@drying/protocol/tables';
-import { matchIds } from '../../database/company-repository';
+import { TABLE_NAMES, TABLES, type RowMetadata, type TableName } from '@drying/protocol/tables';
+import { sql } from 'kysely';
+import {
+  listColumns,
+  matchCompany,
+  matchIds,
+  type Condition,
+} from '../../database/company-repository';
 import type { CompanyTransaction, RowChange } from '../../database/company-transaction';
 import type { FieldVersions, StoredRow } from '../../database/schema';
 
@@ -28,10 +34,23 @@ export class WorkingSet {
   constructor(private readonly transaction: CompanyTransaction) {}
 
   async load(table: TableName, column: 'id' | 'job_id', ids: Set<string>): Promise<void> {
-    if (ids.size === 0) return;
-    for (const row of await this.transaction.findStoredRows(table, matchIds(column, ids))) {
-      this.storedRows[table].set(row.id, row);
-    }
+    if (ids.size > 0) await this.loadMatching(table, matchIds(column, ids));
+  }
+
+  /**
+   * Loads one of the jobs' rows for each combination of references. That answers whether a row has
+   * readings, without loading the thousands that a gateway has posted.
+   */
+  async loadOnePerReference(table: TableName, jobIds: Set<string>): Promise<void> {
+    if (jobIds.size === 0) return;
+    const fields = Object.keys(TABLES[table].references);
+    const condition = sql`id = ANY(ARRAY(
+      SELECT (array_agg(id))[1] FROM ${sql.table(table)}
+      WHERE ${matchCompany(this.transaction.companyId)} AND ${matchIds('job_id', jobIds)}
+        AND deleted_at IS NULL
+      GROUP BY ${listColumns(fields)}
+    ))`;
+    await this.loadMatching(table, condition);
   }
 
   /** Returns tombstones too. */
@@ -82,6 +101,12 @@ export class WorkingSet {
         current,
       }));
       await this.transaction.write(table, changes as RowChange<TableName>[]);
+    }
+  }
+
+  private async loadMatching(table: TableName, condition: Condition): Promise<void> {
+    for (const row of await this.transaction.findStoredRows(table, condition)) {
+      this.storedRows[table].set(row.id, row);
     }
   }
 }
