@@ -149,7 +149,6 @@ export function createFontScaleStyles(fontScale: number): string {
 @media screen and (max-width: 699px) {
   .company { flex-direction: column; align-items: flex-start; }
   .facts, .stats { grid-template-columns: minmax(0, 1fr); }
-  .text { min-width: 5.4rem; }
 }`;
 }
 
