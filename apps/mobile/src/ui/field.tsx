@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { AnnouncedText } from './announced-text';
 import { Column } from './layout';
 import { Text } from './text';
 import { createThemedStyles, MIN_TOUCH_SIZE, RADII, SPACING } from './theme';
@@ -24,9 +25,9 @@ export function Field({
       </Text>
       {children}
       {error ? (
-        <Text role="alert" aria-live="polite" variant="note" color="danger">
+        <AnnouncedText role="alert" variant="note" color="danger">
           {error}
-        </Text>
+        </AnnouncedText>
       ) : null}
       {hint && !error ? (
         <Text variant="caption" color="muted">

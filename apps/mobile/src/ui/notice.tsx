@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { AnnouncedText } from './announced-text';
 import { Button } from './button';
 import { Icon, type IconSource } from './icon';
 import { Column, Row } from './layout';
@@ -41,6 +42,7 @@ export function Notice({
   const isLargeText = useIsLargeText();
   const { foreground, background } = TONE_COLORS[tone];
   const textColor = tone === 'neutral' || tone === 'primary' ? 'text' : foreground;
+  const MessageText = tone === 'danger' ? AnnouncedText : Text;
   const button = action && <Button variant="plain" style={styles.action} {...action} />;
   return (
     <Row gap="md" style={[styles.notice, { backgroundColor: colors[background] }]}>
@@ -51,14 +53,13 @@ export function Notice({
             {title}
           </Text>
         ) : null}
-        <Text
+        <MessageText
           role={tone === 'danger' ? 'alert' : undefined}
-          aria-live={tone === 'danger' ? 'assertive' : undefined}
           variant={title ? 'caption' : 'note'}
           color={textColor}
         >
           {message}
-        </Text>
+        </MessageText>
         {isLargeText && button}
       </Column>
       {!isLargeText && button}

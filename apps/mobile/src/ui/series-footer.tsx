@@ -1,11 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
+import { AnnouncedText } from './announced-text';
 import { Button } from './button';
 import { Icon } from './icon';
 import { Row } from './layout';
 import { navigateBack } from './navigate-back';
 import { ScreenFooter } from './screen';
-import { Text } from './text';
 
 interface SeriesFooterProps {
   /** Names the item saved last. Null until one is saved. */
@@ -28,9 +28,9 @@ export function SeriesFooter({
       {savedMessage !== null && (
         <Row gap="xs">
           <Icon source={Check} color="success" size={16} />
-          <Text aria-live="polite" variant="captionStrong" color="success" numberOfLines={1}>
+          <AnnouncedText variant="captionStrong" color="success" numberOfLines={1}>
             {savedMessage}
-          </Text>
+          </AnnouncedText>
         </Row>
       )}
       <Row align="stretch">

@@ -8,11 +8,12 @@ import { IconButton } from './button';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { createThemedStyles, RADII, SPACING } from './theme';
+import { useCenteringScroll } from './use-centering-scroll';
 
 const SLIDE_DISTANCE = 120;
 const SLIDE_DURATION_MS = 220;
 
-interface SheetProps {
+export interface SheetProps {
   title: string;
   onClose: () => void;
   children: ReactNode;
@@ -27,6 +28,9 @@ interface SheetProps {
 export function Sheet({ title, onClose, children, footer }: SheetProps): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const paddingBottom = Math.max(bottom, SPACING.lg);
+  // The keyboard shortens the sheet, and iOS does not scroll the focused field back into view.
+  const { scrollViewRef, contentRef, handleLayout, setTarget } = useCenteringScroll();
   const offset = useSharedValue(SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.value }] }));
   useEffect(() => {
@@ -37,12 +41,14 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactEl
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
+        // The keyboard covers the home bar, so the inset for it may go under the keyboard.
+        keyboardVerticalOffset={SPACING.lg - paddingBottom}
         style={[styles.backdrop, { paddingTop: top + SPACING.lg }]}
       >
         <Pressable accessible={false} style={StyleSheet.absoluteFill} onPress={onClose} />
         <Animated.View
           onAccessibilityEscape={onClose}
-          style={[styles.sheet, { paddingBottom: Math.max(bottom, SPACING.lg) }, slideStyle]}
+          style={[styles.sheet, { paddingBottom }, slideStyle]}
         >
           <Row style={styles.header}>
             <Column isFlexible>
@@ -52,8 +58,18 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactEl
             </Column>
             <IconButton icon={X} color="muted" label="Close" onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
+          <ScrollView
+            ref={scrollViewRef}
+            keyboardShouldPersistTaps="handled"
+            onLayout={handleLayout}
+          >
+            <View
+              ref={contentRef}
+              onFocus={({ target }) => setTarget(target)}
+              style={styles.content}
+            >
+              {children}
+            </View>
           </ScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>

@@ -7,9 +7,8 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Button } from '../../ui/button';
 import { FormTextField } from '../../ui/form-fields';
+import { FormSheet } from '../../ui/form-sheet';
 import { createNumberTextSchema } from '../../ui/number-text-schema';
-import { Sheet } from '../../ui/sheet';
-import { useConfirmDiscard } from '../../ui/use-unsaved-changes-guard';
 import { RatingFields, TypeField } from '../inventory/rating-fields';
 import {
   DEFAULT_RATING_INPUT,
@@ -39,7 +38,6 @@ interface UntrackedSheetProps {
 }
 
 export function UntrackedSheet({ onAdd, onClose }: UntrackedSheetProps): ReactElement {
-  const confirmDiscard = useConfirmDiscard();
   const form = useForm({
     resolver: zodResolver(untrackedSchema),
     defaultValues: { ...DEFAULT_RATING_INPUT, quantity: '1' },
@@ -50,14 +48,11 @@ export function UntrackedSheet({ onAdd, onClose }: UntrackedSheetProps): ReactEl
     onClose();
   });
 
-  async function close(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   return (
-    <Sheet
+    <FormSheet
       title="Untracked equipment"
-      onClose={() => void close()}
+      hasChanges={isDirty}
+      onClose={onClose}
       footer={<Button label="Add" onPress={add} />}
     >
       <FormProvider {...form}>
@@ -71,6 +66,6 @@ export function UntrackedSheet({ onAdd, onClose }: UntrackedSheetProps): ReactEl
         />
         <RatingFields />
       </FormProvider>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -7,11 +7,10 @@ import { z } from 'zod';
 import { useSession } from '../../session/hooks';
 import { Button } from '../../ui/button';
 import { FormDateField, FormTextField } from '../../ui/form-fields';
+import { FormSheet } from '../../ui/form-sheet';
 import { Notice } from '../../ui/notice';
-import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { useInlineAction } from '../../ui/use-action';
-import { useConfirmDiscard } from '../../ui/use-unsaved-changes-guard';
 import { SafetyNotice } from '../chambers/safety-notice';
 import type { PointProps } from './point-loader';
 import { removePoint, type Removal } from './point-repository';
@@ -30,7 +29,6 @@ export function RemovalSheet({
   onClose,
 }: RemovalSheetProps): ReactElement {
   const session = useSession();
-  const confirmDiscard = useConfirmDiscard();
   const schema = z.object({
     removed_at: z
       .string()
@@ -55,14 +53,11 @@ export function RemovalSheet({
     onClose();
   });
 
-  async function close(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   return (
-    <Sheet
+    <FormSheet
       title={`Tear out point ${point.point_number}, ${point.label}`}
-      onClose={() => void close()}
+      hasChanges={isDirty}
+      onClose={onClose}
       footer={
         <Button label="Save removal" isBusy={save.isRunning} onPress={handleSubmit(save.run)} />
       }
@@ -91,6 +86,6 @@ export function RemovalSheet({
         maximumDate={session.clock.now()}
       />
       {save.errorMessage && <Notice tone="danger" message={save.errorMessage} />}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorMessage } from '../../api/error-message';
 import { useSyncIssues } from '../../database/hooks/use-sync-status';
 import { EmptyState, FailureState, LoadingState } from '../../ui/empty-state';
@@ -12,6 +13,7 @@ import { SPACING } from '../../ui/theme';
 import { SyncIssueCard } from './sync-issue-card';
 
 function SyncIssueList(): ReactElement {
+  const { bottom } = useSafeAreaInsets();
   const issues = useSyncIssues();
   if (issues.status === 'loading') return <LoadingState label="Loading sync issues…" />;
   if (issues.status === 'failed') {
@@ -43,7 +45,7 @@ function SyncIssueList(): ReactElement {
           The server refused these saves. Their values stay on this phone until you decide.
         </Text>
       }
-      contentContainerStyle={LIST_CONTENT_STYLE}
+      contentContainerStyle={{ ...LIST_CONTENT_STYLE, paddingBottom: bottom + SPACING.lg }}
     />
   );
 }

@@ -1,6 +1,7 @@
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AnnouncedText } from '../../ui/announced-text';
 import { Badge, NumberBadge } from '../../ui/badge';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -124,14 +125,14 @@ export const EntryRow = memo(function EntryRow({
       </Row>
       {isLargeText && details}
       {errorMessage ? (
-        <Text role="alert" aria-live="assertive" variant="note" color="danger">
+        <AnnouncedText role="alert" variant="note" color="danger">
           {errorMessage}
-        </Text>
+        </AnnouncedText>
       ) : null}
       {hint && !errorMessage ? (
-        <Text aria-live="polite" variant="note" color="warning">
+        <AnnouncedText variant="note" color="warning">
           {hint}
-        </Text>
+        </AnnouncedText>
       ) : null}
       {unitNote && !hasText(entry) ? (
         <Text variant="caption" color="muted">

@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/button';
 import { ListGroup } from '../../ui/list';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
+import { useCenteringScroll } from '../../ui/use-centering-scroll';
 import { describeAutoState } from '../equipment-scan/auto-readings-notice';
 import { EntryRow } from './entry-row';
 import type { AutoReading } from './use-auto-fill';
@@ -30,19 +31,15 @@ export function SectionRows({
   readingsByRowKey,
   children,
 }: SectionRowsProps): ReactElement {
-  const scrollView = useRef<ScrollView>(null);
-  const content = useRef<View>(null);
-  const viewportHeight = useRef(0);
-  const focusedRowView = useRef<View>(null);
-
-  const revealRow = useCallback((rowView: View) => {
-    focusedRowView.current = rowView;
-    if (!content.current || viewportHeight.current === 0) return;
-    rowView.measureLayout(content.current, (_left, top, _width, height) => {
-      const y = Math.max(0, Math.min(top, top - (viewportHeight.current - height) / 2));
-      scrollView.current?.scrollTo({ y });
-    });
-  }, []);
+  const { scrollViewRef, contentRef, handleLayout, setTarget, scrollToTarget } =
+    useCenteringScroll();
+  const revealRow = useCallback(
+    (rowView: View) => {
+      setTarget(rowView);
+      scrollToTarget();
+    },
+    [setTarget, scrollToTarget],
+  );
 
   function renderRows(rows: VisitRow[]): ReactElement {
     return (
@@ -65,15 +62,8 @@ export function SectionRows({
   }
 
   return (
-    <ScrollView
-      ref={scrollView}
-      style={styles.scrollView}
-      onLayout={({ nativeEvent }) => {
-        viewportHeight.current = nativeEvent.layout.height;
-        if (focusedRowView.current) revealRow(focusedRowView.current);
-      }}
-    >
-      <View ref={content} style={styles.content}>
+    <ScrollView ref={scrollViewRef} style={styles.scrollView} onLayout={handleLayout}>
+      <View ref={contentRef} style={styles.content}>
         {children}
         {section.groups.map(({ key, title, rows }) =>
           title === null ? (
