@@ -1,5 +1,5 @@
 /** When each unit was where. A unit is in one place at a time. */
-import { groupBy } from './collections';
+import { compareStrings, groupBy } from './collections';
 import type { UnitRating } from './equipment';
 import { getEarliest, getLatest } from './time';
 import type { EquipmentType } from './vocabulary';
@@ -73,6 +73,21 @@ export function resolvePlacements<Row extends Placement>(records: PlacementRecor
       effective_removed_at: getEarliest([localEnd, placement.effective_removed_at]),
     };
   });
+}
+
+/**
+ * Each tracked unit's current placement, by `equipment_id`. Until a phone syncs, a unit that it took
+ * from another job is open on both jobs, and the later placement is the current one.
+ */
+export function indexCurrentPlacements<Row extends Pick<Placement, 'equipment_id' | 'placed_at'>>(
+  openPlacements: readonly Row[],
+): Map<string | null, Row> {
+  return new Map(
+    openPlacements
+      .filter((placement) => placement.equipment_id !== null)
+      .sort((left, right) => compareStrings(left.placed_at, right.placed_at))
+      .map((placement) => [placement.equipment_id, placement]),
+  );
 }
 
 /** A placement includes its start and excludes its end. */

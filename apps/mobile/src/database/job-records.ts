@@ -1,3 +1,6 @@
+import { groupBy } from '@drying/domain/collections';
+import { calculateEffectiveRemovedAt } from '@drying/domain/placements';
+import { getEarliest } from '@drying/domain/time';
 import {
   JOB_TABLE_NAMES,
   type JobRecords,
@@ -71,6 +74,29 @@ function hasSameItems(first: unknown[], second: unknown[]): boolean {
   return first.length === second.length && first.every((item, index) => item === second[index]);
 }
 
+/**
+ * Ends the placement of a unit that this phone has placed on another job, as the server does at the
+ * next sync. Returns `placements` itself when none is affected.
+ */
+function endDisplacedPlacements(
+  placements: Row<'placements'>[],
+  store: MemoryStore,
+): Row<'placements'>[] {
+  const openPlacementsByUnit = groupBy(store.getRows('placements'), (row) => row.equipment_id);
+  const endedPlacements = placements.map((placement) => {
+    if (placement.equipment_id === null) return placement;
+    const unitPlacements = openPlacementsByUnit.get(placement.equipment_id) ?? [];
+    const end = getEarliest([
+      placement.effective_removed_at,
+      calculateEffectiveRemovedAt(placement, unitPlacements, null),
+    ]);
+    return end === placement.effective_removed_at
+      ? placement
+      : { ...placement, effective_removed_at: end };
+  });
+  return hasSameItems(placements, endedPlacements) ? placements : endedPlacements;
+}
+
 /** Returns null for a missing job, and `previous` itself when nothing differs from it. */
 export function composeJobRecords(
   { job, rows }: StoredJob,
@@ -80,7 +106,8 @@ export function composeJobRecords(
   const company = job && store.getRow('companies', job.company_id);
   if (!job || !company) return null;
   const equipment = listReferencedEquipment(rows, store);
-  const records = { ...rows, job, company, users: store.getRows('users'), equipment };
+  const placements = endDisplacedPlacements(rows.placements, store);
+  const records = { ...rows, placements, job, company, users: store.getRows('users'), equipment };
   if (previous === null) return records;
   if (hasSameItems(previous.equipment, equipment)) records.equipment = previous.equipment;
   return hasSameItems(Object.values(previous), Object.values(records)) ? previous : records;

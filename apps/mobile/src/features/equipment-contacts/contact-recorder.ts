@@ -4,6 +4,7 @@
  * first contact and then every `STAMP_INTERVAL_MS`.
  */
 import { createEquipmentId } from '@drying/domain/identifiers';
+import { indexCurrentPlacements } from '@drying/domain/placements';
 import type { Row } from '@drying/protocol/tables';
 import createLimiter from 'p-limit';
 import type { UnitContact } from '../../bluetooth/nearby-unit-reader';
@@ -57,9 +58,8 @@ export class ContactRecorder {
     if (firmware === unit.firmware && power === unit.power) return;
 
     const changes: Change[] = [updateRow('equipment', unit.id, { firmware, power })];
-    const placement = this.session.database.store
-      .getRows('placements')
-      .find(({ equipment_id }) => equipment_id === unit.id);
+    const openPlacements = this.session.database.store.getRows('placements');
+    const placement = indexCurrentPlacements(openPlacements).get(unit.id);
     // A unit's first report is its starting state, not a change.
     if (placement && power !== null && unit.power !== null && power !== unit.power) {
       changes.push(

@@ -3,6 +3,7 @@ import { LOW_BATTERY_PERCENT } from '@drying/domain/alerts/maintenance-condition
 import { compareStrings, indexById } from '@drying/domain/collections';
 import { isFilterDue } from '@drying/domain/equipment';
 import { EQUIPMENT_TYPE_LABELS } from '@drying/domain/labels';
+import { indexCurrentPlacements } from '@drying/domain/placements';
 import { EQUIPMENT_TYPES, type EquipmentType } from '@drying/domain/vocabulary';
 import type { Row } from '@drying/protocol/tables';
 
@@ -64,12 +65,7 @@ export function buildInventoryItems(
   openJobs: readonly Row<'jobs'>[],
 ): InventoryItem[] {
   const jobsById = indexById(openJobs);
-  // Until it syncs, a unit taken from another job is open on both. The later placement stands.
-  const placementsByUnitId = new Map(
-    [...openPlacements]
-      .sort((left, right) => compareStrings(left.placed_at, right.placed_at))
-      .map((placement) => [placement.equipment_id, placement]),
-  );
+  const placementsByUnitId = indexCurrentPlacements(openPlacements);
   return units.map((unit) => {
     const placement = placementsByUnitId.get(unit.id) ?? null;
     return { unit, placement, job: (placement && jobsById.get(placement.job_id)) ?? null };

@@ -1,4 +1,4 @@
-import { TABLES, type Row } from '@drying/protocol/tables';
+import { TABLES, type JobRecords, type Row } from '@drying/protocol/tables';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -6,23 +6,25 @@ import { z } from 'zod';
 import { useSession } from '../../session/hooks';
 import { Button } from '../../ui/button';
 import { FormDateField, FormTextField } from '../../ui/form-fields';
+import { FormSheet } from '../../ui/form-sheet';
+import { getChangedValues } from '../../ui/get-changed-values';
 import { Notice } from '../../ui/notice';
-import { Sheet } from '../../ui/sheet';
 import { SuggestionChips } from '../../ui/suggestion-chips';
 import { showToast } from '../../ui/toast';
 import { useInlineAction } from '../../ui/use-action';
-import { useConfirmDiscard } from '../../ui/use-unsaved-changes-guard';
-import type { TimeEdit } from './placement-changes';
+import { findMoveOrigin, type TimeEdit } from './placement-changes';
 import { editPlacementTimes } from './placement-repository';
 import { getPlacementTimeError } from './placement-time-error';
 
 const COMMON_REASONS = ['Entered late', 'Typing mistake', 'Still on site'];
 
 function createTimeEditSchema(
+  records: JobRecords,
   placement: Row<'placements'>,
-  timeZone: string,
   getNow: () => string,
 ): z.ZodType<TimeEdit, TimeEdit> {
+  const timeZone = records.job.time_zone;
+  const origin = findMoveOrigin(records, placement);
   const { placed_at, removed_at, reason } = TABLES.placement_edits.fields;
   return z
     .object({ placed_at, removed_at: removed_at.unwrap(), reason })
@@ -32,7 +34,7 @@ function createTimeEditSchema(
       const messagesByField = {
         placed_at: isUnchanged
           ? 'Change one of the times.'
-          : getPlacementTimeError(edit.placed_at, [], getNow(), timeZone),
+          : getPlacementTimeError(edit.placed_at, origin ? [origin] : [], getNow(), timeZone),
         removed_at:
           edit.removed_at && getPlacementTimeError(edit.removed_at, [edit], getNow(), timeZone),
       };
@@ -43,40 +45,35 @@ function createTimeEditSchema(
 }
 
 interface EditTimesSheetProps {
+  records: JobRecords;
   placement: Row<'placements'>;
-  timeZone: string;
   onClose: () => void;
 }
 
-export function EditTimesSheet({
-  placement,
-  timeZone,
-  onClose,
-}: EditTimesSheetProps): ReactElement {
+export function EditTimesSheet({ records, placement, onClose }: EditTimesSheetProps): ReactElement {
   const session = useSession();
-  const confirmDiscard = useConfirmDiscard();
+  const timeZone = records.job.time_zone;
+  const storedTimes = { placed_at: placement.placed_at, removed_at: placement.removed_at };
   const { control, formState, handleSubmit, setValue } = useForm({
     resolver: zodResolver(
-      createTimeEditSchema(placement, timeZone, () => session.clock.getTimestamp()),
+      createTimeEditSchema(records, placement, () => session.clock.getTimestamp()),
     ),
-    defaultValues: { placed_at: placement.placed_at, removed_at: placement.removed_at, reason: '' },
+    defaultValues: { ...storedTimes, reason: '' },
   });
-  const { isDirty } = formState;
+  const { isDirty, defaultValues } = formState;
   const reason = useWatch({ control, name: 'reason' });
   const save = useInlineAction(async (edit: TimeEdit) => {
-    await editPlacementTimes(session, placement, edit);
+    const times = { ...storedTimes, ...getChangedValues(edit, defaultValues) };
+    await editPlacementTimes(session, records, placement, { ...times, reason: edit.reason });
     onClose();
     showToast('success', 'Times saved');
   });
 
-  async function close(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   return (
-    <Sheet
+    <FormSheet
       title="Edit times"
-      onClose={() => void close()}
+      hasChanges={isDirty}
+      onClose={onClose}
       footer={
         <Button label="Save times" isBusy={save.isRunning} onPress={handleSubmit(save.run)} />
       }
@@ -85,6 +82,10 @@ export function EditTimesSheet({
         control={control}
         name="placed_at"
         label="Placed"
+        hint={
+          findMoveOrigin(records, placement) &&
+          'This is the time of its move, so its earlier placement ends then.'
+        }
         mode="datetime"
         timeZone={timeZone}
       />
@@ -109,6 +110,6 @@ export function EditTimesSheet({
         onChange={(text) => setValue('reason', text, { shouldValidate: formState.isSubmitted })}
       />
       {save.errorMessage && <Notice tone="danger" message={save.errorMessage} />}
-    </Sheet>
+    </FormSheet>
   );
 }

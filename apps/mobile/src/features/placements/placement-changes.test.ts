@@ -10,7 +10,7 @@ import {
   START_TIME,
 } from '../../../../../test/support/rows';
 import { planPickup } from './pickup';
-import { createMoveChanges, createUndoChanges } from './placement-changes';
+import { createMoveChanges, createTimeEditChanges, createUndoChanges } from './placement-changes';
 import { getPlacementTimeError } from './placement-time-error';
 import { NO_TARGET } from './sensor-targets';
 
@@ -70,6 +70,33 @@ describe('createMoveChanges', () => {
     }).filter(({ kind }) => kind === 'insert');
 
     expect(newTag.values.host_placement_id).toBe(newHost.id);
+  });
+});
+
+describe('createTimeEditChanges', () => {
+  const LATER_TIME = '2026-10-08T15:00:00.000Z';
+
+  function listUpdates(times) {
+    const origin = createUnitPlacement(createUnit(), { removed_at: MOVE_TIME });
+    const moved = createUnitPlacement(createUnit(), { placed_at: MOVE_TIME });
+    const records = createJobRecords({ placements: [origin, moved] });
+    const edit = { placed_at: MOVE_TIME, removed_at: null, reason: 'Entered late', ...times };
+    return createTimeEditChanges(records, moved, edit, randomUUID)
+      .filter(({ kind }) => kind === 'update')
+      .map(({ values }) => values);
+  }
+
+  it('ends the origin of a move at the edited time of the move', () => {
+    expect(listUpdates({ placed_at: LATER_TIME })).toEqual([
+      { placed_at: LATER_TIME, removed_at: null },
+      { placed_at: START_TIME, removed_at: LATER_TIME },
+    ]);
+  });
+
+  it('leaves the origin of a move unchanged when only the pickup is edited', () => {
+    expect(listUpdates({ removed_at: LATER_TIME })).toEqual([
+      { placed_at: MOVE_TIME, removed_at: LATER_TIME },
+    ]);
   });
 });
 

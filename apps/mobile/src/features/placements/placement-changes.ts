@@ -120,24 +120,42 @@ export function createMoveChanges(
   return changes;
 }
 
-export function createTimeEditChanges(
-  placement: Placement,
-  { placed_at, removed_at, reason }: TimeEdit,
-  editId: string,
-): Change[] {
-  // A picked time has no seconds, so it can precede a start within the same minute.
-  const times = { placed_at, removed_at: removed_at && getLatest([removed_at, placed_at]) };
+function createSingleEditChanges(placement: Placement, edit: TimeEdit, editId: string): Change[] {
   return [
-    updateRow('placements', placement.id, times),
+    updateRow('placements', placement.id, {
+      placed_at: edit.placed_at,
+      removed_at: edit.removed_at,
+    }),
     insertRow('placement_edits', editId, {
       job_id: placement.job_id,
       placement_id: placement.id,
       previous_placed_at: placement.placed_at,
       previous_removed_at: placement.removed_at,
-      ...times,
-      reason,
+      ...edit,
     }),
   ];
+}
+
+/**
+ * The start of a placement that began with a move is also the end of its origin. Both change
+ * together, because a gap between them would be unbilled hours.
+ */
+export function createTimeEditChanges(
+  records: JobRecords,
+  placement: Placement,
+  edit: TimeEdit,
+  createId: () => string,
+): Change[] {
+  const { reason } = edit;
+  const origin = findMoveOrigin(records, placement);
+  // A picked time has no seconds, so it can precede a start within the same minute.
+  const placed_at = getLatest([edit.placed_at, origin?.placed_at ?? null]) ?? edit.placed_at;
+  const removed_at = edit.removed_at && getLatest([edit.removed_at, placed_at]);
+  const changes = createSingleEditChanges(placement, { placed_at, removed_at, reason }, createId());
+  if (!origin || placed_at === placement.placed_at) return changes;
+
+  const originEdit = { placed_at: origin.placed_at, removed_at: placed_at, reason };
+  return [...changes, ...createSingleEditChanges(origin, originEdit, createId())];
 }
 
 /** The placement that the unit was moved from, when `placement` began with a move. */

@@ -33,10 +33,11 @@ export async function pickUpUnits({ database }: Session, pickup: Pickup): Promis
 
 export async function editPlacementTimes(
   { database, createId }: Session,
+  records: JobRecords,
   placement: Row<'placements'>,
   edit: TimeEdit,
 ): Promise<void> {
-  await database.save(createTimeEditChanges(placement, edit, createId()));
+  await database.save(createTimeEditChanges(records, placement, edit, createId));
 }
 
 export async function undoPlacement(

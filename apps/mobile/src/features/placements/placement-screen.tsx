@@ -132,8 +132,8 @@ function PlacementRows({ records, placement }: PlacementProps): ReactElement {
       </ListGroup>
       {isEditingTimes && (
         <EditTimesSheet
+          records={records}
           placement={placement}
-          timeZone={timeZone}
           onClose={() => setIsEditingTimes(false)}
         />
       )}
