@@ -1,4 +1,4 @@
-/** The phone has one scan. It runs exactly while somebody subscribes and the adapter is on. */
+/** The phone has one scan. It runs while somebody subscribes, the adapter is on and it is not paused. */
 import {
   LOCATION_SERVICES_DISABLED_ERROR_CODE,
   LOW_LATENCY_SCAN_MODE,
@@ -39,6 +39,7 @@ export class Scanner {
   private adapterSubscription: BluetoothSubscription | null = null;
   private startTimer: ReturnType<typeof setTimeout> | undefined;
   private startTimesMs: number[] = [];
+  private isPaused = false;
 
   constructor(private readonly bluetooth: Bluetooth) {}
 
@@ -55,11 +56,23 @@ export class Scanner {
   }
 
   /**
-   * Checks again whether a problem still holds. It never prompts: Android reports the end of a
-   * prompt as an app resume, so prompting on resume would loop.
+   * Stops a running scan until `retryScan`. In the background, iOS delivers nothing to an unfiltered
+   * scan, and Android keeps scanning but pauses the timers that would end it.
+   */
+  pauseScan(): void {
+    if (this.state !== 'scanning') return;
+    this.isPaused = true;
+    this.unwatchAdapter();
+    this.stopScan('starting');
+  }
+
+  /**
+   * Restarts a paused scan, or checks again whether a problem still holds. It never prompts: Android
+   * reports the end of a prompt as an app resume, so prompting on resume would loop.
    */
   retryScan(): void {
-    if (!isBluetoothProblem(this.state)) return;
+    if (!this.isPaused && !isBluetoothProblem(this.state)) return;
+    this.isPaused = false;
     this.unwatchAdapter();
     void this.watchAdapter(this.bluetooth.hasPermission());
   }

@@ -47,6 +47,18 @@ describe('the scan in Job Setup', () => {
     expect(await screen.findByRole('checkbox', { name: /DH-2240/ })).toBeChecked();
   });
 
+  it('scans only while the app is in the foreground', async () => {
+    const phone = await openJobSetup();
+    await press('Next: equipment');
+    await waitFor(() => expect(phone.bluetooth.getActivity().isScanning).toBe(true));
+
+    await act(async () => phone.device.setInForeground(false));
+    expect(phone.bluetooth.getActivity().isScanning).toBe(false);
+
+    await act(async () => phone.device.setInForeground(true));
+    await waitFor(() => expect(phone.bluetooth.getActivity().isScanning).toBe(true));
+  });
+
   it('leaves no scan, connection or timer when the job is saved during a connection', async () => {
     const phone = await openJobSetup();
     phone.bluetooth.options.connectionLatencyMs = 60_000;
