@@ -43,7 +43,7 @@ export function readServerUrl(environment: Environment): string | undefined {
  * The ble-plx plugin declares the location permissions a second time, capped at Android 11. GPS
  * needs them on every version, so only expo-location's uncapped declarations stay.
  */
-function withoutCappedLocationPermissions(config: ExpoConfig): ExpoConfig {
+function removeCappedLocationPermissions(config: ExpoConfig): ExpoConfig {
   return withAndroidManifest(config, (manifestConfig) => {
     Reflect.deleteProperty(manifestConfig.modResults.manifest, 'uses-permission-sdk-23');
     return manifestConfig;
@@ -94,7 +94,7 @@ function createPlugins(assetDirectory: string): ExpoConfig['plugins'] {
 export function createAppConfig({ assetDirectory }: { assetDirectory: string }): ExpoConfig {
   const appId = process.env.APP_ID || DEFAULT_APP_ID;
 
-  return withoutCappedLocationPermissions({
+  return removeCappedLocationPermissions({
     name: 'Drying Log',
     slug: 'drying-log',
     scheme: 'dryinglog',

@@ -48,7 +48,7 @@ export interface MapLayout {
   gridPath: string;
 }
 
-export function clamp(value: number, max: number): number {
+export function clampToExtent(value: number, max: number): number {
   return Math.min(Math.max(value, 0), max);
 }
 
@@ -112,7 +112,7 @@ export function toRoomPosition(
     const snapDistanceFt = Math.min(WALL_SNAP_DISTANCE_PX / pixelsPerFoot, extentFt / 4);
     if (feet <= snapDistanceFt) return 0;
     if (feet >= extentFt - snapDistanceFt) return extentFt;
-    return clamp(Math.round(feet / stepFt) * stepFt, extentFt);
+    return clampToExtent(Math.round(feet / stepFt) * stepFt, extentFt);
   }
   return {
     x: toFeet(touch.x - walls.x, room.length_ft),
@@ -126,7 +126,7 @@ export function getPointPosition(
   { x_ft, y_ft }: { x_ft: number | null; y_ft: number | null },
 ): Position | null {
   if (x_ft === null || y_ft === null) return null;
-  return { x: clamp(x_ft, room.length_ft), y: clamp(y_ft, room.width_ft) };
+  return { x: clampToExtent(x_ft, room.length_ft), y: clampToExtent(y_ft, room.width_ft) };
 }
 
 /** Null when the corners enclose no area. */
@@ -152,10 +152,10 @@ export function getWetArea(room: RoomSize & WetAreaFields): Rectangle | null {
     return null;
   }
   return createRectangle(
-    { x: clamp(x, room.length_ft), y: clamp(y, room.width_ft) },
+    { x: clampToExtent(x, room.length_ft), y: clampToExtent(y, room.width_ft) },
     {
-      x: clamp(x + wet_area_length_ft, room.length_ft),
-      y: clamp(y + wet_area_width_ft, room.width_ft),
+      x: clampToExtent(x + wet_area_length_ft, room.length_ft),
+      y: clampToExtent(y + wet_area_width_ft, room.width_ft),
     },
   );
 }

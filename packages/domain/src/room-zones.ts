@@ -1,6 +1,6 @@
 /** Named parts of a room's plan, with which a map is read and edited without seeing or dragging. */
 import { formatNumber } from './formatting';
-import { clamp, type Position, type Rectangle, type RoomSize } from './moisture-map';
+import { clampToExtent, type Position, type Rectangle, type RoomSize } from './moisture-map';
 import { roundTo } from './numbers';
 
 /** The distance between two points of one zone, as a fraction of the room's longer side. */
@@ -45,8 +45,11 @@ export function findZonePosition(
   const isOnSideWall = zone.y === 0.5 && zone.x !== 0.5;
   const candidates = SPACING_MULTIPLES.map((multiple) =>
     isOnSideWall
-      ? { ...anchor, y: clamp(roundTo(anchor.y + multiple * spacingFt, 2), room.width_ft) }
-      : { ...anchor, x: clamp(roundTo(anchor.x + multiple * spacingFt, 2), room.length_ft) },
+      ? { ...anchor, y: clampToExtent(roundTo(anchor.y + multiple * spacingFt, 2), room.width_ft) }
+      : {
+          ...anchor,
+          x: clampToExtent(roundTo(anchor.x + multiple * spacingFt, 2), room.length_ft),
+        },
   );
   const isFree = ({ x, y }: Position): boolean =>
     occupiedPositions.every((other) => Math.hypot(other.x - x, other.y - y) > spacingFt / 2);

@@ -23,7 +23,7 @@ function writeServerRows(
   return replaceRecords(connection, 'server_rows', ['table_name', 'row_id', 'row'], records);
 }
 
-async function takeServerRows(
+async function extractServerRows(
   { connection }: Transaction,
   table: TableName,
   ids: string[],
@@ -55,7 +55,7 @@ async function rebuildTableRows(
 ): Promise<void> {
   const activeEntries = await listActiveEntries(transaction.connection, table, ids);
   const entriesByRowId = groupBy(activeEntries, (entry) => entry.row_id);
-  const preservedRows = await takeServerRows(transaction, table, ids);
+  const preservedRows = await extractServerRows(transaction, table, ids);
   const rowsToPreserve: AnyRow[] = [];
   const rows: AnyRow[] = [];
   const removedIds: string[] = [];

@@ -9,7 +9,7 @@ import { listAirSeries, selectChamberAir } from '../log/air-series';
 import { createTimeAxis, createValueAxis } from './axes';
 import { selectSamples } from './chart-selection';
 import { renderChartSvg } from './chart-svg';
-import { downsample } from './downsampling';
+import { downsampleSeries } from './downsampling';
 import { createAirCharts, createMoistureChart } from './line-chart';
 import { getAirSeriesStyle } from './series-styles';
 
@@ -38,20 +38,20 @@ describe('downsample', () => {
   it('keeps a one-sample spike among 10,000', () => {
     const samples = createSamples(Array(10_000).fill(50).with(6_789, 95));
 
-    expect(downsample(samples)).toContain(samples[6_789]);
+    expect(downsampleSeries(samples)).toContain(samples[6_789]);
   });
 
   it('keeps an on-site reading that is no extreme', () => {
     const samples = createSamples(Array.from({ length: 10_000 }, (_, index) => index));
     samples[5_050].isOnSite = true;
 
-    expect(downsample(samples)).toContain(samples[5_050]);
+    expect(downsampleSeries(samples)).toContain(samples[5_050]);
   });
 
   it('keeps the range of any series in at most two samples per bucket and both ends', () => {
     fc.assert(
       fc.property(fc.array(fc.integer(), { minLength: 30, maxLength: 300 }), (values) => {
-        const keptValues = downsample(createSamples(values), 10).map(({ value }) => value);
+        const keptValues = downsampleSeries(createSamples(values), 10).map(({ value }) => value);
 
         expect(keptValues.length).toBeLessThanOrEqual(22);
         expect(Math.min(...keptValues)).toBe(Math.min(...values));

@@ -12,7 +12,7 @@ const DEFAULT_BUCKET_COUNT = 80;
  * Keeps the lowest and the highest sample of each time bucket, both ends, and every on-site
  * sample. Averaging and LTTB can both drop a spike. `samples` must be ordered by time.
  */
-export function downsample(samples: Sample[], bucketCount = DEFAULT_BUCKET_COUNT): Sample[] {
+export function downsampleSeries(samples: Sample[], bucketCount = DEFAULT_BUCKET_COUNT): Sample[] {
   const first = samples[0];
   const last = samples.at(-1);
   if (!first || !last || samples.length <= 2 * bucketCount) return samples;

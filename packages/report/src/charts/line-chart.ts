@@ -4,7 +4,7 @@ import type { PointProgress } from '@drying/domain/moisture-progress';
 import { getEarliest, getLatest } from '@drying/domain/time';
 import type { AirSeries } from '../log/air-series';
 import { createTimeAxis, createValueAxis, type TimeAxis, type ValueAxis } from './axes';
-import { downsample, type Sample } from './downsampling';
+import { downsampleSeries, type Sample } from './downsampling';
 import { PRIMARY_STYLE, type SeriesStyle } from './series-styles';
 
 export type AirMeasure = 'gpp' | 'temp_f' | 'rh';
@@ -51,7 +51,7 @@ export function createAirCharts(
         value: reading[measure],
         isOnSite: reading.on_site,
       }));
-      return { key, label, style, samples: downsample(samples) };
+      return { key, label, style, samples: downsampleSeries(samples) };
     });
     const values = series.flatMap(({ samples }) => samples.map(({ value }) => value));
     return { series, timeAxis, valueAxis: createValueAxis(values), goal: null, projection: null };
@@ -70,7 +70,7 @@ export function createMoistureChart(
   const last = readings.at(-1);
   if (!first || !last) return null;
 
-  const samples = downsample(
+  const samples = downsampleSeries(
     readings.map(({ measured_at, value, on_site }) => ({
       timeMs: Date.parse(measured_at),
       value,

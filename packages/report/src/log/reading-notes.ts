@@ -40,10 +40,10 @@ export function describeEdit(
 ): string {
   const author = log.getUserName(edit.user_id);
   const attribution = `${author ? `by ${author} ` : ''}on ${log.formatTime(edit.created_at)}`;
-  return endSentence(reason === '' ? attribution : `${attribution}: ${reason}`);
+  return addFinalPeriod(reason === '' ? attribution : `${attribution}: ${reason}`);
 }
 
-export function endSentence(text: string): string {
+export function addFinalPeriod(text: string): string {
   return /[.!?]$/.test(text) ? text : `${text}.`;
 }
 

@@ -7,7 +7,7 @@ import type { ComponentChildren, VNode } from 'preact';
 import { DataTable, type Column, type TableRow } from '../document/data-table';
 import type { ChamberLog, DryingLog } from '../drying-log';
 import type { MoistureColumn, MoistureReading, MoistureRow } from '../log/moisture-grid';
-import { endSentence } from '../log/reading-notes';
+import { addFinalPeriod } from '../log/reading-notes';
 import { ReadingFootnotes } from './reading-footnotes';
 
 /** The most visits that fit across a page. More continue in a further table. */
@@ -66,7 +66,7 @@ function renderValue({ value, voided }: MoistureReading, goal: number | null): C
 function describeRemoval(log: DryingLog, point: Row<'moisture_points'>): string | null {
   if (point.removed_at === null) return null;
   const removal = `Material removed on ${log.formatTime(point.removed_at)}`;
-  return endSentence(point.removal_note === '' ? removal : `${removal}: ${point.removal_note}`);
+  return addFinalPeriod(point.removal_note === '' ? removal : `${removal}: ${point.removal_note}`);
 }
 
 function MoistureTable({ log, chamberLog, columns, isContinuation }: MoistureTableProps): VNode {

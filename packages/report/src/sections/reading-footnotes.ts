@@ -4,7 +4,7 @@ import { Footnotes } from '../document/footnotes';
 import type { DryingLog } from '../drying-log';
 import type { AirReading } from '../log/air-series';
 import type { MoistureReading } from '../log/moisture-grid';
-import { describeCorrections, describeSource, endSentence } from '../log/reading-notes';
+import { describeCorrections, describeSource, addFinalPeriod } from '../log/reading-notes';
 
 type Reading = AirReading | MoistureReading;
 
@@ -28,13 +28,16 @@ export class ReadingFootnotes extends Footnotes {
   addReadingNotes(reading: Reading): VNode | null {
     const source = this.sources.get(reading) ?? '';
     return this.addNotes(
-      source === this.commonSource ? null : endSentence(source),
+      source === this.commonSource ? null : addFinalPeriod(source),
       describeCorrections(this.log, reading),
     );
   }
 
   listSourceAndNotes(): ComponentChildren[] {
     const lead = this.hasOtherSources ? 'Source unless marked' : 'Source';
-    return [this.commonSource && endSentence(`${lead}: ${this.commonSource}`), ...this.listNotes()];
+    return [
+      this.commonSource && addFinalPeriod(`${lead}: ${this.commonSource}`),
+      ...this.listNotes(),
+    ];
   }
 }

@@ -35,8 +35,8 @@ export async function geocodeJob(session: Session, job: Row<'jobs'>): Promise<bo
   }
 
   const currentJob = await database.getRow('jobs', job.id);
-  const wasEditedMeanwhile = currentJob?.address !== job.address || currentJob.lat !== job.lat;
-  if (wasEditedMeanwhile) return true;
+  const wasEditedDuringLookup = currentJob?.address !== job.address || currentJob.lat !== job.lat;
+  if (wasEditedDuringLookup) return true;
   const { lat, lng, precision } = result;
   await database.save(
     [

@@ -1,4 +1,4 @@
-import { clamp, type Position } from '@drying/domain/moisture-map';
+import { clampToExtent, type Position } from '@drying/domain/moisture-map';
 import { SIGNATURE_VIEW_BOX } from '@drying/domain/signatures';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -24,8 +24,8 @@ export function SignaturePad({ strokes, isInvalid, onAddStroke }: SignaturePadPr
     const scale = SIGNATURE_VIEW_BOX.width / padWidth;
     return createStroke(
       touches.map(({ x, y }) => ({
-        x: clamp(x * scale, SIGNATURE_VIEW_BOX.width),
-        y: clamp(y * scale, SIGNATURE_VIEW_BOX.height),
+        x: clampToExtent(x * scale, SIGNATURE_VIEW_BOX.width),
+        y: clampToExtent(y * scale, SIGNATURE_VIEW_BOX.height),
       })),
     );
   }

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { ServerContext } from '../../context';
 import type { App } from '../../http/app';
 import { getRowSchema } from '../../http/schemas';
-import { synchronize } from './sync-service';
+import { handleSyncRequest } from './sync-service';
 
 const syncResponseSchema = z.object({
   results: z.array(
@@ -38,6 +38,6 @@ export function registerSyncRoutes(app: App, context: ServerContext): void {
         response: { 200: syncResponseSchema },
       },
     },
-    ({ member, body }) => synchronize(context, member, body),
+    ({ member, body }) => handleSyncRequest(context, member, body),
   );
 }

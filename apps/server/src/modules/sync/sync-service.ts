@@ -27,7 +27,7 @@ async function commitOperations(
 }
 
 /** Pushes, then pulls, so the response holds the rows that the request itself changed. */
-export async function synchronize(
+export async function handleSyncRequest(
   context: ServerContext,
   member: Member,
   request: ParsedRequest,
