@@ -32,7 +32,7 @@ export function DevControls({
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   const isOnline = useSyncExternalStore(connection.subscribe, connection.isOnline);
-  const close = (): void => setIsOpen(false);
+  const closeControls = (): void => setIsOpen(false);
 
   if (!isOpen) {
     return (
@@ -42,7 +42,7 @@ export function DevControls({
     );
   }
   return (
-    <Modal onRequestClose={close}>
+    <Modal onRequestClose={closeControls}>
       <SafeAreaProvider>
         <SafeAreaView style={styles.panel}>
           <ScrollView contentContainerStyle={styles.content}>
@@ -63,7 +63,7 @@ export function DevControls({
             {children}
             <EquipmentControls bluetooth={bluetooth} />
           </ScrollView>
-          <Button label="Done" style={styles.doneButton} onPress={close} />
+          <Button label="Done" style={styles.doneButton} onPress={closeControls} />
         </SafeAreaView>
       </SafeAreaProvider>
     </Modal>

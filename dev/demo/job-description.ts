@@ -75,17 +75,18 @@ export interface CorrectionDescription {
 /** Returns the job as it stood at `timestamp`. */
 export function getJobAsOf(description: JobDescription, timestamp: string): JobDescription {
   const isPast = (time: string): boolean => Date.parse(time) <= Date.parse(timestamp);
-  const keepIfPast = (time?: string | null): string | null => (time && isPast(time) ? time : null);
+  const getTimeIfPast = (time?: string | null): string | null =>
+    time && isPast(time) ? time : null;
   return {
     ...description,
-    job: { ...description.job, completed_at: keepIfPast(description.job.completed_at) },
+    job: { ...description.job, completed_at: getTimeIfPast(description.job.completed_at) },
     moisture_points: description.moisture_points.map((point) => ({
       ...point,
-      removed_at: keepIfPast(point.removed_at),
+      removed_at: getTimeIfPast(point.removed_at),
     })),
     placements: description.placements
       .filter((placement) => isPast(placement.placed_at))
-      .map((placement) => ({ ...placement, removed_at: keepIfPast(placement.removed_at) })),
+      .map((placement) => ({ ...placement, removed_at: getTimeIfPast(placement.removed_at) })),
     visits: description.visits.filter((visit) => isPast(visit.visited_at)),
     signatures: description.signatures?.filter((signature) => isPast(signature.signed_at)),
   };

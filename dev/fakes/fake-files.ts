@@ -20,7 +20,7 @@ export function createFakeFiles(store: FileStore, sendRequest: typeof fetch): Fi
     return bytes;
   }
 
-  async function transfer(
+  async function simulateTransfer(
     { url, token, inactivityTimeoutMs, signal }: TransferOptions,
     request: { method: string; headers?: Record<string, string>; body?: FileBytes },
   ): Promise<Response> {
@@ -30,14 +30,14 @@ export function createFakeFiles(store: FileStore, sendRequest: typeof fetch): Fi
       inactivityTimeoutMs,
     );
     signal?.throwIfAborted();
-    const abort = (): void => controller.abort(signal?.reason);
-    signal?.addEventListener('abort', abort);
+    const abortTransfer = (): void => controller.abort(signal?.reason);
+    signal?.addEventListener('abort', abortTransfer);
     const headers = { ...request.headers, authorization: `Bearer ${token}` };
     try {
       return await sendRequest(url, { ...request, headers, signal: controller.signal });
     } finally {
       clearTimeout(timeout);
-      signal?.removeEventListener('abort', abort);
+      signal?.removeEventListener('abort', abortTransfer);
     }
   }
 
@@ -65,12 +65,12 @@ export function createFakeFiles(store: FileStore, sendRequest: typeof fetch): Fi
     async upload(options) {
       const body = getBytes(options.path);
       const headers = { 'content-type': options.contentType };
-      const response = await transfer(options, { method: 'PUT', headers, body });
+      const response = await simulateTransfer(options, { method: 'PUT', headers, body });
       options.onProgress?.(body.length, body.length);
       return { status: response.status, body: await response.text() };
     },
     async download(options) {
-      const response = await transfer(options, { method: 'GET' });
+      const response = await simulateTransfer(options, { method: 'GET' });
       if (!response.ok) return { status: response.status, body: await response.text() };
       const bytes = new Uint8Array(await response.arrayBuffer());
       options.onProgress?.(bytes.length, bytes.length);

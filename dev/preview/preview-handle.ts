@@ -13,7 +13,7 @@ export interface PreviewHandle {
   navigate(path: string): void;
   /** Resolves once the first sync has finished. */
   signIn(credentials: { email: string; password: string }): Promise<void>;
-  /** Resolves to false when the sync failed, and to null when nobody is signed in. */
+  /** Resolves to false when the sync failed, and to null when no user is signed in. */
   sync(): Promise<boolean | null>;
 }
 

@@ -4,11 +4,11 @@ import type { Variant } from './variants';
 
 /** Runs in the page. Resolves once the document has stopped changing, or at the timeout. */
 function waitForStableDocument(): Promise<void> {
-  const QUIET_FRAME_COUNT = 8;
+  const STABLE_FRAME_COUNT = 8;
   const TIMEOUT_MS = 1500;
   const deadline = performance.now() + TIMEOUT_MS;
-  let quietFrameCount = 0;
-  const observer = new MutationObserver(() => (quietFrameCount = 0));
+  let stableFrameCount = 0;
+  const observer = new MutationObserver(() => (stableFrameCount = 0));
   observer.observe(document, {
     subtree: true,
     childList: true,
@@ -17,8 +17,8 @@ function waitForStableDocument(): Promise<void> {
   });
   return new Promise((resolve) => {
     requestAnimationFrame(function checkFrame() {
-      quietFrameCount += 1;
-      if (quietFrameCount < QUIET_FRAME_COUNT && performance.now() < deadline) {
+      stableFrameCount += 1;
+      if (stableFrameCount < STABLE_FRAME_COUNT && performance.now() < deadline) {
         requestAnimationFrame(checkFrame);
       } else {
         observer.disconnect();

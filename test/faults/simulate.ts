@@ -33,7 +33,7 @@ function printEventCounts(results: SimulationResult[]): void {
   for (const name of [...counts.keys()].sort()) console.log(`${name} ${counts.get(name)}`);
 }
 
-async function simulate(): Promise<void> {
+async function runSimulationCommand(): Promise<void> {
   const results = await runSeeds({
     rootDirectory: path.join(__dirname, '../..'),
     firstSeed: Number(options['first-seed']),
@@ -50,4 +50,4 @@ async function simulate(): Promise<void> {
   if (failedCount > 0) process.exitCode = 1;
 }
 
-void simulate();
+void runSimulationCommand();

@@ -68,7 +68,7 @@ export function createFakeHardware(directory: string, serviceOverrides: Partial<
     return { path, byteCount: fileContents.get(path).length };
   }
 
-  const takeImages = (count: number) =>
+  const dequeueImages = (count: number) =>
     pickerQueues.images
       .splice(0, count)
       .map((bytes) => ({ uri: `data:;base64,${Buffer.from(bytes).toString('base64')}` }));
@@ -107,9 +107,9 @@ export function createFakeHardware(directory: string, serviceOverrides: Partial<
         if (device.permissions.camera.status !== 'granted') {
           throw new Error('takePhoto requires the camera permission');
         }
-        return takeImages(1)[0] ?? null;
+        return dequeueImages(1)[0] ?? null;
       },
-      pickFromLibrary: async ({ selectionLimit }) => takeImages(selectionLimit),
+      pickFromLibrary: async ({ selectionLimit }) => dequeueImages(selectionLimit),
       // The bytes pass through unchanged.
       async downscale({ uri }, { format, maxSizePx }) {
         const bytes = uri.startsWith('file:///')

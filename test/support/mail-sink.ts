@@ -23,7 +23,7 @@ export interface MailSink {
   start(): Promise<void>;
 }
 
-async function listen(port: number, messages: ReceivedEmail[]): Promise<SMTPServer> {
+async function startSmtpServer(port: number, messages: ReceivedEmail[]): Promise<SMTPServer> {
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
@@ -44,7 +44,7 @@ async function listen(port: number, messages: ReceivedEmail[]): Promise<SMTPServ
 
 export async function startMailSink(): Promise<MailSink> {
   const messages: ReceivedEmail[] = [];
-  let server = await listen(0, messages);
+  let server = await startSmtpServer(0, messages);
   const { port } = server.server.address() as AddressInfo;
   return {
     port,
@@ -52,7 +52,7 @@ export async function startMailSink(): Promise<MailSink> {
     waitForMessage: (isMatch) => waitUntil(() => messages.find(isMatch)),
     stop: () => new Promise((resolve) => server.close(resolve)),
     async start() {
-      server = await listen(port, messages);
+      server = await startSmtpServer(port, messages);
     },
   };
 }

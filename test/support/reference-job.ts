@@ -136,7 +136,7 @@ export function createReferenceJobAt(timestamp: string): JobRecords {
   const now = new Date(timestamp).toISOString();
   const records = createReferenceJob();
   const isEntered = (row: { created_at: string }): boolean => row.created_at <= now;
-  const keepPast = (time: string | null): string | null => (time && time <= now ? time : null);
+  const getTimeIfPast = (time: string | null): string | null => (time && time <= now ? time : null);
   const visits = records.visits.filter(isEntered);
   return {
     ...records,
@@ -146,12 +146,12 @@ export function createReferenceJobAt(timestamp: string): JobRecords {
     moisture_readings: records.moisture_readings.filter(isEntered),
     moisture_points: records.moisture_points.map((point) => ({
       ...point,
-      removed_at: keepPast(point.removed_at),
+      removed_at: getTimeIfPast(point.removed_at),
     })),
     placements: records.placements.filter(isEntered).map((placement) => ({
       ...placement,
-      removed_at: keepPast(placement.removed_at),
-      effective_removed_at: keepPast(placement.effective_removed_at),
+      removed_at: getTimeIfPast(placement.removed_at),
+      effective_removed_at: getTimeIfPast(placement.effective_removed_at),
     })),
   };
 }

@@ -13,7 +13,7 @@ export interface ServerDependencies {
   sessionSecret: string;
   /** The address at which browsers reach the server, without a trailing slash. */
   publicUrl: string;
-  /** The addresses and CIDR ranges of proxies whose `X-Forwarded-For` header is believed. */
+  /** The addresses and CIDR ranges of proxies whose `X-Forwarded-For` header is trusted. */
   trustedProxies?: string[];
   clock: Clock;
   mailer: Mailer;

@@ -19,12 +19,12 @@ const DRY_POINT = {
   moisture_readings: [createRow('moisture_readings', { value: 12 })],
 };
 
-function evaluate(rows) {
+function evaluateRows(rows) {
   return evaluateChamber(createJobRecords(rows), CHAMBER_ID);
 }
 
 function listAirFindingTypes(readingValues, rows = {}) {
-  return evaluate({ readings: readingValues.map(createAirReading), ...rows }).map(
+  return evaluateRows({ readings: readingValues.map(createAirReading), ...rows }).map(
     ({ type }) => type,
   );
 }
@@ -81,9 +81,11 @@ describe('air findings', () => {
     const unit = createUnit();
     const readings = [{ gpp: 60.3 }, { point: 'outlet', gpp: 57.1, equipment_id: unit.id }];
 
-    expect(evaluate({ equipment: [unit], readings: readings.map(createAirReading) })).toMatchObject(
-      [{ message: 'DH-2231 has a grain depression of only 3.2: 60.3 GPP in, 57.1 out.' }],
-    );
+    expect(
+      evaluateRows({ equipment: [unit], readings: readings.map(createAirReading) }),
+    ).toMatchObject([
+      { message: 'DH-2231 has a grain depression of only 3.2: 60.3 GPP in, 57.1 out.' },
+    ]);
   });
 
   it('lists the most urgent finding first', () => {
@@ -102,7 +104,7 @@ describe('equipment and moisture findings', () => {
       createRow('placements'),
     ];
 
-    expect(evaluate({ rooms: [createRow('rooms')], placements })).toMatchObject([
+    expect(evaluateRows({ rooms: [createRow('rooms')], placements })).toMatchObject([
       { message: 'Dehumidifiers supply 15 pints/day of the recommended 19.2 pints/day.' },
       { message: '1 air mover placed, 3 recommended.', nextAction: 'Add 2 air movers.' },
     ]);
@@ -114,7 +116,7 @@ describe('equipment and moisture findings', () => {
       createRow('moisture_points', { room_id: room.id, removed_at: START_TIME }),
     ];
 
-    expect(evaluate({ rooms: [room], moisture_points })[0]).toMatchObject({
+    expect(evaluateRows({ rooms: [room], moisture_points })[0]).toMatchObject({
       type: 'unmonitored_room',
       subjectId: room.id,
     });
@@ -127,7 +129,7 @@ describe('equipment and moisture findings', () => {
       placements: [createRow('placements')],
     };
 
-    expect(evaluate(rows)).toMatchObject([
+    expect(evaluateRows(rows)).toMatchObject([
       { type: 'ready_for_pickup', nextAction: 'Pick up 1 unit.' },
     ]);
   });

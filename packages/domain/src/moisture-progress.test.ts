@@ -134,14 +134,17 @@ describe('ready for pickup', () => {
 });
 
 describe('estimateDryTime', () => {
-  const estimate = (records) => estimateDryTime(evaluatePoints(records), 'America/Chicago');
+  const estimateFromRecords = (records) =>
+    estimateDryTime(evaluatePoints(records), 'America/Chicago');
 
   it('extends an excess that halves daily to the goal', () => {
-    expect(estimate(createRecords({ 0: 73, 24: 41, 48: 25 }))).toBe('2026-10-09T20:00:00.000Z');
+    expect(estimateFromRecords(createRecords({ 0: 73, 24: 41, 48: 25 }))).toBe(
+      '2026-10-09T20:00:00.000Z',
+    );
   });
 
   it('fits only the last reading of each of the last three days', () => {
-    expect(estimate(createRecords({ 0: 99, 24: 73, 47: 60, 48: 41, 72: 25 }))).toBe(
+    expect(estimateFromRecords(createRecords({ 0: 99, 24: 73, 47: 60, 48: 41, 72: 25 }))).toBe(
       '2026-10-10T20:00:00.000Z',
     );
   });
@@ -153,14 +156,14 @@ describe('estimateDryTime', () => {
     ['an estimate over 30 days away', { 0: 51, 24: 60, 48: 50 }],
     ['a dry point', { 0: 73, 24: 41, 48: 12 }],
   ])('gives none for %s', (_title, values) => {
-    expect(estimate(createRecords(values))).toBeNull();
+    expect(estimateFromRecords(createRecords(values))).toBeNull();
   });
 
   it('gives none when another wet point has none', () => {
     const records = createRecords({ 0: 73, 24: 41, 48: 25 });
     records.moisture_points.push(createRow('moisture_points'));
 
-    expect(estimate(records)).toBeNull();
+    expect(estimateFromRecords(records)).toBeNull();
   });
 });
 

@@ -196,13 +196,15 @@ describe('selectUnits', () => {
   });
 
   it('meets the recommendation whenever the inventory can', () => {
-    const sum = (values) => values.reduce((total, value) => total + value, 0);
+    const sumValues = (values) => values.reduce((total, value) => total + value, 0);
     fc.assert(
       fc.property(fc.array(fc.integer({ min: 20, max: 200 }), { maxLength: 6 }), (capacities) => {
         const { dehumidifiers, isCapacityShort } = selectCapacities(capacities);
 
-        expect(isCapacityShort).toBe(sum(capacities) < 240);
-        expect(sum(dehumidifiers.map((unit) => unit.capacity_ppd)) < 240).toBe(isCapacityShort);
+        expect(isCapacityShort).toBe(sumValues(capacities) < 240);
+        expect(sumValues(dehumidifiers.map((unit) => unit.capacity_ppd)) < 240).toBe(
+          isCapacityShort,
+        );
       }),
       { seed: 1 },
     );

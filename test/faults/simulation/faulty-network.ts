@@ -29,7 +29,7 @@ function createHtmlResponse(status: number): Response {
 export class FaultyNetwork {
   isFaulty = false;
   /** Replaces the next request's fault, and decides when that request reaches the server. */
-  interceptRequest: ((send: SendRequest) => Promise<Response>) | null = null;
+  interceptRequest: ((forwardRequest: SendRequest) => Promise<Response>) | null = null;
   /** Set while a response is delayed. */
   releaseResponse: (() => void) | null = null;
   onResponseDelayed = (): void => {};
@@ -46,16 +46,16 @@ export class FaultyNetwork {
 
   readonly fetch: typeof fetch = async (url, init) => {
     init.signal.throwIfAborted();
-    const send = () => this.sendToServer(String(url), init);
+    const forwardRequest = () => this.sendToServer(String(url), init);
     const { interceptRequest } = this;
     this.interceptRequest = null;
-    if (interceptRequest) return interceptRequest(send);
+    if (interceptRequest) return interceptRequest(forwardRequest);
 
     const fault = this.isFaulty ? this.random.pickKey(FAULT_WEIGHTS) : 'none';
     this.recordEvent(`request:${fault}`);
     switch (fault) {
       case 'none':
-        return send();
+        return forwardRequest();
       case 'short_page': {
         const body = { ...JSON.parse(String(init.body)), page_size: this.random.getInteger(1, 6) };
         return this.sendToServer(String(url), { ...init, body: JSON.stringify(body) });
@@ -63,32 +63,32 @@ export class FaultyNetwork {
       case 'lost_request':
         throw new TypeError('Network request failed');
       case 'lost_response':
-        await send();
+        await forwardRequest();
         throw new TypeError('Network request failed');
       case 'truncated_response':
-        return new Response((await (await send()).text()).slice(0, -10));
+        return new Response((await (await forwardRequest()).text()).slice(0, -10));
       case 'delayed_response':
-        return this.delayResponse(await send(), init.signal);
+        return this.delayResponse(await forwardRequest(), init.signal);
       case 'timeout_with_late_request':
-        this.lateRequests.push(send);
+        this.lateRequests.push(forwardRequest);
         throw new ApiError({ kind: 'timeout' }, 'simulated timeout');
       case 'duplicate':
-        await send();
-        return send();
+        await forwardRequest();
+        return forwardRequest();
       case 'late_duplicate':
-        this.lateRequests.push(send);
-        return send();
+        this.lateRequests.push(forwardRequest);
+        return forwardRequest();
       case 'status_503_before_commit':
         return createHtmlResponse(503);
       case 'status_502_after_commit':
-        await send();
+        await forwardRequest();
         return createHtmlResponse(502);
       case 'captive_portal':
         return createHtmlResponse(200);
     }
   };
 
-  /** Delivers the oldest request that is still in transit. Its response reaches nobody. */
+  /** Delivers the oldest request that is still in transit. Its response is discarded. */
   async deliverLateRequest(): Promise<void> {
     await this.lateRequests.shift()?.();
   }

@@ -145,8 +145,9 @@ export class SimulatedPhone {
         await this.listResolvedOperations(() => retrySyncIssue(session, issue.id)),
       );
     } else {
-      const move = () => this.allowRefusal(() => moveSyncIssue(session, issue.id, targetJob.id));
-      ledger.recordMove(this.name, await this.listResolvedOperations(move), targetJob.id);
+      const moveIssue = () =>
+        this.allowRefusal(() => moveSyncIssue(session, issue.id, targetJob.id));
+      ledger.recordMove(this.name, await this.listResolvedOperations(moveIssue), targetJob.id);
     }
   }
 

@@ -61,10 +61,10 @@ export class ApiClient {
   ): Promise<Result> {
     const { method, path, signal, timeoutMs = this.timeoutMs } = request;
     const controller = new AbortController();
-    const abort = (): void => controller.abort();
-    const timer = setTimeout(abort, timeoutMs);
-    signal?.addEventListener('abort', abort);
-    if (signal?.aborted) abort();
+    const abortRequest = (): void => controller.abort();
+    const timer = setTimeout(abortRequest, timeoutMs);
+    signal?.addEventListener('abort', abortRequest);
+    if (signal?.aborted) abortRequest();
     try {
       return await readResponse(await this.send(request, controller.signal));
     } catch (cause) {
@@ -75,7 +75,7 @@ export class ApiClient {
       throw new ApiError({ kind: 'network' }, `${method} ${path} got no valid response`, { cause });
     } finally {
       clearTimeout(timer);
-      signal?.removeEventListener('abort', abort);
+      signal?.removeEventListener('abort', abortRequest);
     }
   }
 

@@ -46,7 +46,7 @@ describe('connecting', () => {
     expect(getState().phase).toBe('connected');
   });
 
-  it('gives up after three connection timeouts', async () => {
+  it('stops retrying after three connection timeouts', async () => {
     const { session, getState } = createControlSession({ connectionLatencyMs: 60_000 });
 
     session.connect();

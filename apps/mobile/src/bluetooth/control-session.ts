@@ -122,15 +122,15 @@ export class ControlSession {
       let timer: ReturnType<typeof setTimeout> | undefined;
       const finishSearch = (sighting: Sighting | null): void => {
         clearTimeout(timer);
-        signal.removeEventListener('abort', abandonSearch);
+        signal.removeEventListener('abort', abortSearch);
         unsubscribe();
         resolve(sighting);
       };
-      const abandonSearch = (): void => finishSearch(null);
+      const abortSearch = (): void => finishSearch(null);
       const unsubscribe = this.client.scanner.subscribe({
         onStateChange: (state) => {
           clearTimeout(timer);
-          if (state === 'scanning') timer = setTimeout(abandonSearch, SCAN_DURATION_MS);
+          if (state === 'scanning') timer = setTimeout(abortSearch, SCAN_DURATION_MS);
           this.setPhase(isBluetoothProblem(state) ? state : 'connecting');
         },
         onSighting: (sighting) => {
@@ -138,7 +138,7 @@ export class ControlSession {
           finishSearch(sighting);
         },
       });
-      signal.addEventListener('abort', abandonSearch);
+      signal.addEventListener('abort', abortSearch);
     });
   }
 

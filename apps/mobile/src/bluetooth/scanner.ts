@@ -1,4 +1,4 @@
-/** The phone has one scan. It runs while somebody subscribes, the adapter is on and it is not paused. */
+/** The phone has one scan. It runs while it has a subscriber, the adapter is on and it is not paused. */
 import {
   LOCATION_SERVICES_DISABLED_ERROR_CODE,
   LOW_LATENCY_SCAN_MODE,

@@ -54,7 +54,7 @@ async function listOperations() {
   return entries.map((entry) => JSON.parse(entry.body));
 }
 
-async function holdJob(jobId) {
+async function subscribeToJob(jobId) {
   database.jobRecords.subscribe(jobId, () => undefined);
   await vi.waitUntil(() => database.jobRecords.getState(jobId).status !== 'loading');
   return () => database.jobRecords.getState(jobId);
@@ -313,9 +313,9 @@ describe('delete', () => {
 });
 
 describe('local values', () => {
-  it('wake no job, list or sync, although every keypad press stores a draft', async () => {
+  it('notify no job, list or sync subscriber, although every keypad press stores a draft', async () => {
     const { job_id } = await savePhoneJob(database);
-    await holdJob(job_id);
+    await subscribeToJob(job_id);
     const listener = vi.fn();
     database.jobRecords.subscribe(job_id, listener);
     database.store.subscribeToOpenJobs(listener);
@@ -492,7 +492,7 @@ describe('memory store', () => {
 describe('a held job', () => {
   it('has the saved rows when the save resolves', async () => {
     const job = await savePhoneJob(database);
-    const getState = await holdJob(job.job_id);
+    const getState = await subscribeToJob(job.job_id);
 
     await database.save(createVisitChanges(job, 3));
 
@@ -501,7 +501,7 @@ describe('a held job', () => {
 
   it('keeps the arrays of the tables that a save left alone', async () => {
     const job = await savePhoneJob(database);
-    const getState = await holdJob(job.job_id);
+    const getState = await subscribeToJob(job.job_id);
     const { chambers } = getState().records;
 
     await database.save(createVisitChanges(job));
@@ -510,7 +510,7 @@ describe('a held job', () => {
   });
 
   it('keeps its state through a save to another job', async () => {
-    const getState = await holdJob((await savePhoneJob(database)).job_id);
+    const getState = await subscribeToJob((await savePhoneJob(database)).job_id);
     const state = getState();
 
     await database.save(createVisitChanges(await savePhoneJob(database)));
@@ -522,7 +522,7 @@ describe('a held job', () => {
     const job = await savePhoneJob(database);
     const unit = createUnitChange(COMPANY_ID);
     await database.save([unit, createChange('placements', { ...job, equipment_id: unit.id })]);
-    const getState = await holdJob(job.job_id);
+    const getState = await subscribeToJob(job.job_id);
 
     await database.save([updateRow('equipment', unit.id, { model: 'LGR 7000' })]);
 
@@ -531,7 +531,7 @@ describe('a held job', () => {
 
   it('is missing once it is deleted', async () => {
     const { job_id } = await savePhoneJob(database);
-    const getState = await holdJob(job_id);
+    const getState = await subscribeToJob(job_id);
 
     await database.save([deleteRow('jobs', job_id)]);
 

@@ -153,12 +153,12 @@ export class Database {
     return addListener(this.liveQueries, reload);
   }
 
-  /** `task` must not call another method of this object, which would wait for it forever. */
+  /** `task` must not call another method of this object, which would deadlock. */
   read<Result>(task: (connection: SqliteConnection) => Promise<Result>): Promise<Result> {
     return this.runExclusively(() => task(this.connection));
   }
 
-  /** `task` must not call `read` or `write`, which would wait for it forever. */
+  /** `task` must not call `read` or `write`, which would deadlock. */
   async write(task: (transaction: Transaction) => Promise<void>): Promise<void> {
     const transaction = new Transaction(this.connection, this.options.author);
     await this.runExclusively(async () => {

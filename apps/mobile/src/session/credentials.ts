@@ -7,7 +7,7 @@ export interface Credentials extends Author {
 
 const CREDENTIALS_KEY = 'session';
 
-/** Returns null when nobody is signed in. Rejects when the store cannot be read. */
+/** Returns null when no user is signed in. Rejects when the store cannot be read. */
 export async function loadCredentials(storage: SecureStorage): Promise<Credentials | null> {
   const json = await storage.getItem(CREDENTIALS_KEY);
   return json === null ? null : JSON.parse(json);

@@ -11,9 +11,9 @@ export function useNow(): string {
   const [now, setNow] = useState(() => clock.getTimestamp());
 
   useEffect(() => {
-    const refresh = (): void => setNow(clock.getTimestamp());
-    const intervalId = setInterval(refresh, REFRESH_INTERVAL_MS);
-    const removeResumeListener = appState.onResume(refresh);
+    const refreshTimestamp = (): void => setNow(clock.getTimestamp());
+    const intervalId = setInterval(refreshTimestamp, REFRESH_INTERVAL_MS);
+    const removeResumeListener = appState.onResume(refreshTimestamp);
     const removeSyncListener = sync.addSyncListener(() =>
       setNow((shown) => {
         const differenceMs = Math.abs(clock.now().getTime() - Date.parse(shown));

@@ -80,7 +80,7 @@ describe('a rejected save', () => {
     expect(await dumpRows(techPhone)).toEqual(await dumpRows(await signInPhone(tech)));
   });
 
-  it('is gone once discarded', async () => {
+  it('is deleted when discarded', async () => {
     const { techPhone } = await createVisitOnDeletedJob();
     await syncPhones(techPhone);
     const [issue] = await listSyncIssues(techPhone.database);

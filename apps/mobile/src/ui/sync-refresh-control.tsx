@@ -9,7 +9,7 @@ export function SyncRefreshControl(props: Partial<RefreshControlProps>): ReactEl
   const colors = useColors();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  async function refresh(): Promise<void> {
+  async function runSync(): Promise<void> {
     setIsRefreshing(true);
     await sync.syncNow();
     setIsRefreshing(false);
@@ -19,7 +19,7 @@ export function SyncRefreshControl(props: Partial<RefreshControlProps>): ReactEl
     <RefreshControl
       {...props}
       refreshing={isRefreshing}
-      onRefresh={() => void refresh()}
+      onRefresh={() => void runSync()}
       tintColor={colors.muted}
       colors={[colors.accent]}
     />

@@ -31,7 +31,7 @@ beforeEach(async () => {
   );
 });
 
-it("tells another instance about a company's commit, and not about other companies'", async () => {
+it("notifies another instance of a company's commit, and not of other companies'", async () => {
   await saveRow(await registerCompany(server), 'equipment');
 
   await saveJob(admin);

@@ -16,7 +16,7 @@ const testDatabase = await createEmptyDatabase();
 const connections = Array.from({ length: 3 }, () =>
   connectDatabase(testDatabase.url, console.error),
 );
-const query = async (text: string, values = []) =>
+const runQuery = async (text: string, values = []) =>
   (await connections[0].pool.query(text, values)).rows;
 
 beforeAll(() => Promise.all(connections.map(migrateDatabase)));
@@ -27,7 +27,7 @@ afterAll(async () => {
 });
 
 it('applies each migration once when three instances start together', async () => {
-  const rows = await query('SELECT name FROM kysely_migration ORDER BY name');
+  const rows = await runQuery('SELECT name FROM kysely_migration ORDER BY name');
 
   expect(rows.map(({ name }) => name)).toEqual(Object.keys(MIGRATION_SCRIPTS));
 });
@@ -39,7 +39,7 @@ it.each(TABLE_NAMES)(
       ([field, schema]) => [field, schema.safeParse(null).success],
     );
 
-    const columns = await query(
+    const columns = await runQuery(
       `SELECT column_name, is_nullable FROM information_schema.columns WHERE table_schema = 'public' AND table_name = $1`,
       [table],
     );
@@ -61,7 +61,7 @@ it.each(TABLE_NAMES)(
 it.each(TABLE_NAMES)(
   'backs each declared reference of %s with a foreign key that includes company_id',
   async (table) => {
-    const rows = await query(
+    const rows = await runQuery(
       'SELECT pg_get_constraintdef(oid) AS definition FROM pg_constraint WHERE conrelid = $1::regclass',
       [table],
     );

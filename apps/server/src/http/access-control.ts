@@ -29,7 +29,7 @@ export function addAccessControl(app: FastifyInstance, context: ServerContext): 
     if (access === 'public') return;
     route.schema.security = [{ bearer: [] }];
 
-    // It runs before the body is read, so a stranger cannot make the server parse one.
+    // It runs before the body is read, so an unauthenticated client cannot make the server parse one.
     async function authorizeRequest(request: FastifyRequest): Promise<void> {
       request.member = await authenticateToken(context, getBearerToken(request));
       if (access === 'admin') requireAdmin(request.member);

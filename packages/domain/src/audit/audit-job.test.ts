@@ -14,17 +14,19 @@ import { addHours } from '../time';
 import { auditJob } from './audit-job';
 
 /** Hour 0 is Monday, 3:00 PM in the job's zone. */
-const atHour = (hours: number) => addHours(START_TIME, hours);
-const NOW = atHour(120);
+const getTimeAtHour = (hours: number) => addHours(START_TIME, hours);
+const NOW = getTimeAtHour(120);
 const OTHER_CHAMBER_ID = '00000000-0000-4000-8000-000000000099';
 
 /** A closed job with no finding: Monday to Wednesday, dry at Wednesday's visit. */
 function createCleanJob() {
   const room = createRow('rooms', { wet_floor_ft2: 50 });
   const unit = createUnit({ capacity_ppd: 80 });
-  const removed_at = atHour(48);
+  const removed_at = getTimeAtHour(48);
   const dehumidifier = createUnitPlacement(unit, { removed_at });
-  const visits = [0, 24, 48].map((hours) => createRow('visits', { visited_at: atHour(hours) }));
+  const visits = [0, 24, 48].map((hours) =>
+    createRow('visits', { visited_at: getTimeAtHour(hours) }),
+  );
   const signature = { wording: 'Text', signer_name: 'Pat', signed_at: NOW, path: 'M0 0L9 9Z' };
   return createJobRecords({
     job: createRow('jobs', { completed_at: NOW, loss_date: '2026-10-04' }),
@@ -155,7 +157,7 @@ describe('missing readings', () => {
   it('are not raised for today on an open job', () => {
     const records = createReferenceJobAt('2026-10-07T08:00:00-05:00');
 
-    expect(listFindings(records, 'missing_readings', { now: atHour(41) })).toEqual([]);
+    expect(listFindings(records, 'missing_readings', { now: getTimeAtHour(41) })).toEqual([]);
   });
 
   it.each([
@@ -165,11 +167,11 @@ describe('missing readings', () => {
     const records = createReferenceJobAt('2026-10-07T08:00:00-05:00');
     const placementsAtClose = records.placements.map((placement) => ({
       ...placement,
-      removed_at: atHour(pickupHour),
+      removed_at: getTimeAtHour(pickupHour),
     }));
 
     expect(
-      listFindings(records, 'missing_readings', { now: atHour(41), placementsAtClose }),
+      listFindings(records, 'missing_readings', { now: getTimeAtHour(41), placementsAtClose }),
     ).toHaveLength(findingCount);
   });
 });
@@ -194,7 +196,7 @@ describe('points that are not dry', () => {
   it('are not raised once removed', () => {
     const records = createCleanJob();
     records.moisture_readings[2].value = 14;
-    records.moisture_points[0].removed_at = atHour(48);
+    records.moisture_points[0].removed_at = getTimeAtHour(48);
 
     expect(listFindings(records, 'points_not_dry')).toEqual([]);
   });
@@ -261,7 +263,12 @@ describe('billed time that a unit was off', () => {
     const records = createCleanJob();
     const equipment_id = records.equipment[0].id;
     records.power_events = events.map(([hours, power]) =>
-      createRow('power_events', { equipment_id, power, source: 'ble', occurred_at: atHour(hours) }),
+      createRow('power_events', {
+        equipment_id,
+        power,
+        source: 'ble',
+        occurred_at: getTimeAtHour(hours),
+      }),
     );
     return records;
   }
@@ -297,7 +304,7 @@ describe('equipment in a dry chamber', () => {
     const records = createCleanJob();
     leaveOnSite(records);
 
-    expect(listFindings(records, 'running_after_dry', { now: atHour(72) })).toMatchObject([
+    expect(listFindings(records, 'running_after_dry', { now: getTimeAtHour(72) })).toMatchObject([
       { title: '3 units ran on in a dry chamber', remedy: { type: 'pick_up' } },
     ]);
   });
@@ -306,7 +313,7 @@ describe('equipment in a dry chamber', () => {
     const records = createCleanJob();
     leaveOnSite(records);
 
-    expect(listFindings(records, 'running_after_dry', { now: atHour(71) })).toEqual([]);
+    expect(listFindings(records, 'running_after_dry', { now: getTimeAtHour(71) })).toEqual([]);
   });
 
   it('counts from the confirming reading in class 4', () => {
@@ -372,7 +379,10 @@ describe('surplus equipment', () => {
   function createJobWithExtraAirMovers(placedHour: number) {
     const records = createCleanJob();
     records.placements.push(
-      ...createAirMovers(2, { placed_at: atHour(placedHour), removed_at: atHour(50) }),
+      ...createAirMovers(2, {
+        placed_at: getTimeAtHour(placedHour),
+        removed_at: getTimeAtHour(50),
+      }),
     );
     return records;
   }
@@ -387,7 +397,7 @@ describe('surplus equipment', () => {
     const records = createCleanJob();
     records.placements.push(
       createUnitPlacement(createUnit({ serial: 'DH-2', capacity_ppd: 80 }), {
-        removed_at: atHour(48),
+        removed_at: getTimeAtHour(48),
       }),
     );
 

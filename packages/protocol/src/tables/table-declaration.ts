@@ -5,7 +5,7 @@ import type { z } from 'zod';
 export interface TableDeclaration {
   /** A job-scoped row with a null `job_id` (an alert on no job) follows the company cursor. */
   scope: 'company' | 'job';
-  /** The roles that may send each kind of operation. An empty list allows nobody. */
+  /** The roles that may send each kind of operation. An empty list allows no role. */
   permissions: Record<'insert' | 'update' | 'delete', readonly Role[]>;
   /** Fields that a client writes. A field without a default is required on insert. */
   fields: z.ZodRawShape;

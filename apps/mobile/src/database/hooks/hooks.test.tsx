@@ -46,7 +46,7 @@ function renderSessionHook(useValue, initialProps = undefined) {
   return renderHookAsync(useValue, { wrapper: Providers, initialProps });
 }
 
-async function save(changes) {
+async function saveChanges(changes) {
   await act(() => database.save(changes));
 }
 
@@ -67,7 +67,7 @@ describe('session hooks', () => {
   it('show an edit of the company', async () => {
     const { result } = await renderSessionHook(useCompany);
 
-    await save([updateRow('companies', COMPANY_ID, { name: 'Renamed' })]);
+    await saveChanges([updateRow('companies', COMPANY_ID, { name: 'Renamed' })]);
 
     expect(result.current.name).toBe('Renamed');
   });
@@ -93,7 +93,7 @@ it('shows a visit in the open jobs and the pending state when its save resolves'
   }));
   const [visit, reading] = createVisitChanges(job);
 
-  await save([visit, reading]);
+  await saveChanges([visit, reading]);
 
   expect(result.current.openJobs).toMatchObject([{ pendingCount: 2, summary: { visitCount: 1 } }]);
   expect(result.current.status.pendingCount).toBe(2);
@@ -124,7 +124,7 @@ describe('useJobRecords', () => {
     const watchJob = jest.spyOn(session.sync, 'watchJob');
     await renderSessionHook(() => useJobRecords(job_id));
 
-    await save([updateRow('jobs', job_id, { completed_at: CLOSING_TIME })]);
+    await saveChanges([updateRow('jobs', job_id, { completed_at: CLOSING_TIME })]);
 
     expect(watchJob.mock.calls).toEqual([[job_id]]);
   });

@@ -13,7 +13,7 @@ export function describeLastReport(gateway: Gateway, timeZone: string, now: stri
   return `Last report: ${formatRecentTime(gateway.last_seen, timeZone, now).replace('Just now', 'just now')}`;
 }
 
-function getStatus(
+function getGatewayStatus(
   gateway: Gateway,
   now: string,
   isPhoneOnline: boolean,
@@ -34,5 +34,5 @@ export function GatewayStatusBadge({
   gateway: Gateway;
   now: string;
 }): ReactElement {
-  return <Badge {...getStatus(gateway, now, useSyncStatus().isOnline)} />;
+  return <Badge {...getGatewayStatus(gateway, now, useSyncStatus().isOnline)} />;
 }

@@ -18,10 +18,10 @@ export function NotificationNotice(): ReactElement | null {
 
   useFocusEffect(
     useCallback(() => {
-      const refresh = (): void =>
+      const refreshPermission = (): void =>
         void notifications.permission.get().then(setStatus, () => setStatus(null));
-      refresh();
-      return appState.onResume(refresh);
+      refreshPermission();
+      return appState.onResume(refreshPermission);
     }, [notifications, appState]),
   );
 

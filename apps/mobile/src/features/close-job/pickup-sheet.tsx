@@ -22,7 +22,7 @@ export function PickupSheet({
 }: PickupSheetProps): ReactElement {
   const [previousTime] = useState(pickup.time);
 
-  function cancel(): void {
+  function cancelPickup(): void {
     pickup.setTime(previousTime);
     onCancel();
   }
@@ -30,7 +30,7 @@ export function PickupSheet({
   return (
     <Sheet
       title={title}
-      onClose={cancel}
+      onClose={cancelPickup}
       footer={
         <Button label="Use this time" isDisabled={pickup.error !== null} onPress={onConfirm} />
       }

@@ -35,7 +35,7 @@ export function useCompanyExport(): CompanyExport {
     sharing.shareFile({ path, mimeType: 'application/zip', title: 'Company export' }),
   );
 
-  async function download(signal: AbortSignal): Promise<void> {
+  async function downloadArchive(signal: AbortSignal): Promise<void> {
     let byteCount = 0;
     let shownByteCount = 0;
     function onProgress(transferredByteCount: number): void {
@@ -59,7 +59,7 @@ export function useCompanyExport(): CompanyExport {
     abortController.current = controller;
     await keepAwake.activate(KEEP_AWAKE_TAG);
     setState({ status: 'downloading', byteCount: 0 });
-    await download(controller.signal);
+    await downloadArchive(controller.signal);
     await keepAwake.deactivate(KEEP_AWAKE_TAG);
   });
 

@@ -22,13 +22,14 @@ AM-101,Air mover,Axial,,2.5
 
 const createUnit = (values) => createRow('equipment', { type: 'air_mover', ...values });
 
-function plan(content, units = [], placedUnits = []) {
+function planFromContent(content, units = [], placedUnits = []) {
   const placedUnitIds = new Set(placedUnits.map(({ id }) => id));
   return planImport(readInventoryTable(Buffer.from(content)), { units, placedUnitIds }, NOW);
 }
 
-const listUnits = (content) => plan(content).map(({ serial, values }) => ({ serial, ...values }));
-const planCell = (column, text) => plan(`Serial\tType\t${column}\nA1\tDehu\t${text}`)[0];
+const listUnits = (content) =>
+  planFromContent(content).map(({ serial, values }) => ({ serial, ...values }));
+const planCell = (column, text) => planFromContent(`Serial\tType\t${column}\nA1\tDehu\t${text}`)[0];
 
 describe('a file as people save it', () => {
   it('reads the clean file', () => {
@@ -89,7 +90,7 @@ describe('a file that cannot be read', () => {
     ['20,001 rows', `Serial\n${'A\n'.repeat(20_001)}`, /over 20,000 rows/],
     ['over 5 MB', Buffer.alloc(MAX_FILE_BYTE_COUNT + 1, 'a'), /over 5 MB/],
   ])('names the cause for %s', (_name, content, expectedMessage) => {
-    expect(() => plan(content)).toThrow(expectedMessage);
+    expect(() => planFromContent(content)).toThrow(expectedMessage);
   });
 });
 
@@ -100,7 +101,7 @@ describe('cells', () => {
     ['floor_drying_system', { type: 'floor_drying_system' }],
     ['Desiccant dehu (large)', { type: 'dehumidifier', technology: 'desiccant' }],
   ])('reads the type %s', (text, expectedValues) => {
-    expect(plan(`Serial,Type\nA1,${text}`)[0].values).toEqual(expectedValues);
+    expect(planFromContent(`Serial,Type\nA1,${text}`)[0].values).toEqual(expectedValues);
   });
 
   it.each([
@@ -135,7 +136,7 @@ describe('rows', () => {
     ['1.23457E+11,Fan', /rounded this serial/],
     ['A\u200B2,Fan', /hidden character/],
   ])('refuses the row "%s" by its spreadsheet number', (line, expectedReason) => {
-    expect(plan(`Title\nSerial,Type\nA1,Fan\n\n${line}`)).toMatchObject([
+    expect(planFromContent(`Title\nSerial,Type\nA1,Fan\n\n${line}`)).toMatchObject([
       { rowNumber: 3, outcome: 'added' },
       { rowNumber: 5, outcome: 'refused', reason: expect.stringMatching(expectedReason) },
     ]);
@@ -144,14 +145,14 @@ describe('rows', () => {
   it('updates only the values that differ, and keeps those of blank cells', () => {
     const unit = createUnit({ serial: 'A1', model: 'Axial', rated_amps: 2 });
 
-    const [row] = plan('Serial,Type,Model,Amps\nA1,Fan,,2.5', [unit]);
+    const [row] = planFromContent('Serial,Type,Model,Amps\nA1,Fan,,2.5', [unit]);
 
     expect(row.values).toEqual({ rated_amps: 2.5 });
     expect(describePlannedRow(row)).toBe('Amps: 2 → 2.5');
   });
 
   it('refuses a known serial whose leading zeros a spreadsheet removed', () => {
-    const [row] = plan('Serial,Type\n417,Fan', [createUnit({ serial: '00417' })]);
+    const [row] = planFromContent('Serial,Type\n417,Fan', [createUnit({ serial: '00417' })]);
 
     expect(row.reason).toMatch(/00417 without its leading zeros/);
   });
@@ -159,7 +160,7 @@ describe('rows', () => {
   it('refuses to retire a unit that is on a job', () => {
     const units = [createUnit({ serial: 'A1' })];
 
-    expect(plan('Serial,Retired\nA1,Yes', units, units)[0].reason).toMatch(/on a job/);
+    expect(planFromContent('Serial,Retired\nA1,Yes', units, units)[0].reason).toMatch(/on a job/);
   });
 });
 
@@ -192,7 +193,7 @@ describe('fuzzing', () => {
 
   function planReadableFile(content, units = []) {
     try {
-      return plan(content, units);
+      return planFromContent(content, units);
     } catch (error) {
       if (error instanceof InventoryFileError) return [];
       throw error;
@@ -212,7 +213,7 @@ describe('fuzzing', () => {
     fc.assert(
       fc.property(inventory, (allValues) => {
         const units = allValues.map(createUnit);
-        const rows = plan(createInventoryCsv(units), units);
+        const rows = planFromContent(createInventoryCsv(units), units);
         expect(rows.map(({ outcome }) => outcome)).toEqual(units.map(() => 'unchanged'));
       }),
       FUZZ_OPTIONS,

@@ -19,12 +19,12 @@ async function createJob(address: string) {
   return { ...team, jobId, pullJob: () => team.admin.pullRow('jobs', jobId) };
 }
 
-function recordLookups(phone, beforeLookup = async () => {}) {
+function recordLookups(phone, onBeforeLookup = async () => {}) {
   const urls = [];
   phone.fetch = async (url, init) => {
     if (url.includes('/geocode')) {
       urls.push(url);
-      await beforeLookup();
+      await onBeforeLookup();
     }
     return fetch(url, init);
   };
@@ -56,7 +56,7 @@ it('removes the pin of the old address when the editing phone never had it', asy
   expect(await pullJob()).toMatchObject({ lat: null, lng: null, location_precision: null });
 });
 
-it('asks for an unknown address once, also after a restart', async () => {
+it('looks up an unknown address once, also after a restart', async () => {
   const { adminPhone } = await createJob('Behind the mill');
   const lookups = recordLookups(adminPhone);
 

@@ -154,7 +154,7 @@ describe('the upload queue', () => {
     await run;
   });
 
-  it('gives up a stalled upload after 30 seconds, and keeps the photo', async () => {
+  it('aborts a stalled upload after 30 seconds, and keeps the photo', async () => {
     const { phone, jobId, uploads, addPhoto, getUploads, listWaiting } = await createFixture();
     await addPhoto(jobId, JPEG);
     await phone.sync();

@@ -16,14 +16,14 @@ export function useFullSizeUri({ photo, fileRecord }: PhotoItem): string | null 
   useEffect(() => {
     if (!needsDownload) return undefined;
     const { downloads } = getPhotoTransfers(session, files);
-    function download(): void {
+    function downloadFullSize(): void {
       downloads.download(photoId, 'full').then(
         () => setDownloadedPhotoId(photoId),
         () => undefined,
       );
     }
-    download();
-    return session.sync.addSyncListener(download);
+    downloadFullSize();
+    return session.sync.addSyncListener(downloadFullSize);
   }, [session, files, photoId, needsDownload]);
 
   const kind = fileRecord?.is_original ? 'original' : 'download';

@@ -27,9 +27,10 @@ function useThumbnailDownloads(jobId: string): void {
   useEffect(() => {
     const { downloads } = getPhotoTransfers(session, files);
     // A failed download is repeated after the next sync.
-    const download = (): void => void downloads.downloadThumbnails(jobId).catch(() => undefined);
-    download();
-    return session.sync.addSyncListener(download);
+    const startThumbnailDownloads = (): void =>
+      void downloads.downloadThumbnails(jobId).catch(() => undefined);
+    startThumbnailDownloads();
+    return session.sync.addSyncListener(startThumbnailDownloads);
   }, [session, files, jobId]);
 }
 

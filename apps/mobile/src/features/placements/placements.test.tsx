@@ -24,8 +24,8 @@ async function createSite(jobValues = {}) {
     saveRow(admin, 'equipment', { serial, ...values });
   const placeUnit = async (serial: string, values?: object, site = job) =>
     saveRow(admin, 'placements', { ...site, equipment_id: await addUnit(serial, values) });
-  const launch = (path: string) => launchApp(admin, `/jobs/${job.job_id}${path}`);
-  return { admin, job, addUnit, placeUnit, launch };
+  const launchAtPath = (path: string) => launchApp(admin, `/jobs/${job.job_id}${path}`);
+  return { admin, job, addUnit, placeUnit, launch: launchAtPath };
 }
 
 async function confirmPlacement() {
@@ -36,11 +36,11 @@ async function confirmPlacement() {
 
 describe('placing equipment', () => {
   it('places picked units in the chosen chamber and room', async () => {
-    const { admin, job, addUnit, launch } = await createSite();
+    const { admin, job, addUnit, launch: launchAtPath } = await createSite();
     const chamber_id = await saveRow(admin, 'chambers', { job_id: job.job_id, name: 'Basement' });
     const room_id = await saveRow(admin, 'rooms', { job_id: job.job_id, chamber_id });
     await Promise.all([addUnit('AM-101'), addUnit('AM-102'), addUnit('AM-103')]);
-    const phone = await launch('/place-equipment');
+    const phone = await launchAtPath('/place-equipment');
 
     await press('Pick from inventory');
     await press('AM-101');
@@ -59,8 +59,8 @@ describe('placing equipment', () => {
   });
 
   it('bills each untracked unit of a quantity', async () => {
-    const { launch } = await createSite();
-    await launch('?tab=equipment');
+    const { launch: launchAtPath } = await createSite();
+    await launchAtPath('?tab=equipment');
 
     await press('Place equipment');
     await press('Add untracked');
@@ -72,12 +72,12 @@ describe('placing equipment', () => {
   });
 
   it('numbers untracked units as the report does', async () => {
-    const { admin, job, launch } = await createSite();
+    const { admin, job, launch: launchAtPath } = await createSite();
     const placement = { ...job, equipment_type: 'air_mover' };
     await saveRow(admin, 'placements', { ...placement, untracked_unit_id: crypto.randomUUID() });
     await saveRow(admin, 'placements', { ...placement, untracked_unit_id: crypto.randomUUID() });
 
-    await launch('?tab=equipment');
+    await launchAtPath('?tab=equipment');
 
     const [first, second] = await screen.findAllByText(/^Untracked/);
     expect(first).toHaveTextContent('Untracked air mover 1');
@@ -85,8 +85,8 @@ describe('placing equipment', () => {
   });
 
   it('asks for the capacity of an untracked dehumidifier', async () => {
-    const { launch } = await createSite();
-    await launch('/place-equipment');
+    const { launch: launchAtPath } = await createSite();
+    await launchAtPath('/place-equipment');
 
     await press('Add untracked');
     await press('Dehumidifier');
@@ -96,10 +96,10 @@ describe('placing equipment', () => {
   });
 
   it('clips a tag to a dehumidifier that is placed with it', async () => {
-    const { admin, addUnit, launch } = await createSite();
+    const { admin, addUnit, launch: launchAtPath } = await createSite();
     await addUnit('TG-1', { type: 'tag_sensor' });
     await addUnit('DH-1', { smart: false });
-    const phone = await launch('/place-equipment');
+    const phone = await launchAtPath('/place-equipment');
 
     await press('Scan a label');
     await scanBarcode('TG-1');
@@ -116,8 +116,8 @@ describe('placing equipment', () => {
   });
 
   it('advises cleaning before air movers go into category 2 water', async () => {
-    const { launch } = await createSite({ category: 2 });
-    await launch('/place-equipment');
+    const { launch: launchAtPath } = await createSite({ category: 2 });
+    await launchAtPath('/place-equipment');
 
     await press('Add untracked');
     await press('Add');
@@ -128,11 +128,11 @@ describe('placing equipment', () => {
   });
 
   it('replaces a suggested unit with a scanned one', async () => {
-    const { admin, job, addUnit, launch } = await createSite();
+    const { admin, job, addUnit, launch: launchAtPath } = await createSite();
     await saveRow(admin, 'rooms', job);
     await addUnit('DH-1', { smart: false, capacity_ppd: 70 });
     await Promise.all(['AM-1', 'AM-2', 'AM-3', 'AM-4'].map((serial) => addUnit(serial)));
-    const phone = await launch('/place-equipment?pintsPerDay=19.2&airMoverCount=2');
+    const phone = await launchAtPath('/place-equipment?pintsPerDay=19.2&airMoverCount=2');
     await screen.findByText('Suggested 3');
 
     await press('Scan a label');
@@ -147,8 +147,8 @@ describe('placing equipment', () => {
 
 describe('scanning a label', () => {
   it('names a code that is not in the inventory', async () => {
-    const { launch } = await createSite();
-    await launch('/place-equipment');
+    const { launch: launchAtPath } = await createSite();
+    await launchAtPath('/place-equipment');
 
     await press('Scan a label');
     await scanBarcode('ZZ-9');
@@ -157,8 +157,8 @@ describe('scanning a label', () => {
   });
 
   it('offers Settings when the camera is denied', async () => {
-    const { launch } = await createSite();
-    const phone = await launch('/place-equipment');
+    const { launch: launchAtPath } = await createSite();
+    const phone = await launchAtPath('/place-equipment');
     phone.device.permissions.camera.promptResult = 'denied';
 
     await press('Scan a label');
@@ -173,10 +173,10 @@ describe('scanning a label', () => {
   ])(
     'takes a unit from another job %s, which then says when its days ended',
     async (_name, isOnline) => {
-      const { admin, placeUnit, launch } = await createSite();
+      const { admin, placeUnit, launch: launchAtPath } = await createSite();
       const otherJob = await saveJob(admin, { name: 'Oak Avenue' });
       await placeUnit('AM-101', AIR_MOVER, otherJob);
-      const phone = await launch('/place-equipment');
+      const phone = await launchAtPath('/place-equipment');
       phone.setOnline(isOnline);
 
       await press('Scan a label');
@@ -196,10 +196,10 @@ describe('scanning a label', () => {
 
 describe('a placed unit', () => {
   it('keeps one count of days across a move', async () => {
-    const { admin, job, placeUnit, launch } = await createSite();
+    const { admin, job, placeUnit, launch: launchAtPath } = await createSite();
     await saveRow(admin, 'chambers', { job_id: job.job_id, name: 'Basement' });
     await placeUnit('AM-101');
-    await launch('?tab=equipment');
+    await launchAtPath('?tab=equipment');
 
     await press('AM-101');
     await press('Move');
@@ -211,10 +211,10 @@ describe('a placed unit', () => {
   });
 
   it('binds a moisture sensor to a point without ending its placement', async () => {
-    const { admin, job, placeUnit, launch } = await createSite();
+    const { admin, job, placeUnit, launch: launchAtPath } = await createSite();
     const moisture_point_id = await saveRow(admin, 'moisture_points', job);
     const id = await placeUnit('MS-1', { type: 'moisture_sensor' });
-    const phone = await launch(`/placements/${id}`);
+    const phone = await launchAtPath(`/placements/${id}`);
 
     await press('Choose a point');
     await press('MS-1 reads');
@@ -226,10 +226,10 @@ describe('a placed unit', () => {
   });
 
   it('is picked up at the last visit unless another time is chosen', async () => {
-    const { admin, job, placeUnit, launch } = await createSite();
+    const { admin, job, placeUnit, launch: launchAtPath } = await createSite();
     await placeUnit('AM-101');
     await saveRow(admin, 'visits', { job_id: job.job_id, visited_at: '2026-10-06T16:00:00Z' });
-    const phone = await launch('/pick-up');
+    const phone = await launchAtPath('/pick-up');
 
     await press('Pick up 1 unit');
 
@@ -240,9 +240,9 @@ describe('a placed unit', () => {
   });
 
   it('cannot be picked up before it was placed', async () => {
-    const { placeUnit, launch } = await createSite();
+    const { placeUnit, launch: launchAtPath } = await createSite();
     await placeUnit('AM-101');
-    await launch('/pick-up');
+    await launchAtPath('/pick-up');
 
     await press('Another time');
     await press(/^Picked up:/);
@@ -253,8 +253,8 @@ describe('a placed unit', () => {
   });
 
   it('keeps the original time and the reason of an edit', async () => {
-    const { admin, job, placeUnit, launch } = await createSite();
-    const phone = await launch(`/placements/${await placeUnit('AM-101')}`);
+    const { admin, job, placeUnit, launch: launchAtPath } = await createSite();
+    const phone = await launchAtPath(`/placements/${await placeUnit('AM-101')}`);
 
     await press('Edit times');
     await press(/^Placed:/);
@@ -274,9 +274,9 @@ describe('a placed unit', () => {
   });
 
   it("keeps a teammate's pickup that syncs while the start is being edited", async () => {
-    const { admin, placeUnit, launch } = await createSite();
+    const { admin, placeUnit, launch: launchAtPath } = await createSite();
     const id = await placeUnit('AM-101');
-    const phone = await launch(`/placements/${id}`);
+    const phone = await launchAtPath(`/placements/${id}`);
     const removed_at = '2026-10-06T15:00:00.000Z';
     await press('Edit times');
     await admin.save(createUpsert('placements', { id, removed_at }));
@@ -292,7 +292,7 @@ describe('a placed unit', () => {
   });
 
   it('marks a tag whose dehumidifier was picked up as having no point', async () => {
-    const { admin, job, addUnit, placeUnit, launch } = await createSite();
+    const { admin, job, addUnit, placeUnit, launch: launchAtPath } = await createSite();
     const host_placement_id = await placeUnit('DH-1', { smart: false });
     const equipment_id = await addUnit('TG-1', { type: 'tag_sensor' });
     await saveRow(admin, 'placements', {
@@ -301,7 +301,7 @@ describe('a placed unit', () => {
       host_placement_id,
       point: 'outlet',
     });
-    await launch('?tab=equipment');
+    await launchAtPath('?tab=equipment');
 
     await press('Pick up');
     await press('TG-1');
@@ -311,8 +311,8 @@ describe('a placed unit', () => {
   });
 
   it('is deleted when its placement is undone', async () => {
-    const { admin, placeUnit, launch } = await createSite();
-    const phone = await launch(`/placements/${await placeUnit('AM-101')}`);
+    const { admin, placeUnit, launch: launchAtPath } = await createSite();
+    const phone = await launchAtPath(`/placements/${await placeUnit('AM-101')}`);
 
     await press('Undo placement');
     await phone.answerDialog('Undo');

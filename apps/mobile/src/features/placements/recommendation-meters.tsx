@@ -34,7 +34,7 @@ function Meter({ label, value, minimum, target, status }: MeterProps): ReactElem
   );
 }
 
-function getStatus(shortage: string | null, surplusCount: number): MeterProps['status'] {
+function getMeterStatus(shortage: string | null, surplusCount: number): MeterProps['status'] {
   if (shortage !== null) return { label: shortage, tone: 'warning' };
   if (surplusCount > 0)
     return { label: `${formatCount(surplusCount, 'unit')} extra`, tone: 'primary' };
@@ -62,7 +62,7 @@ export function RecommendationMeters({
       <Meter
         {...capacity}
         target={formatNumber(capacity.minimum, 1)}
-        status={getStatus(
+        status={getMeterStatus(
           comparison.isCapacityShort ? 'Not enough' : null,
           comparison.surplusDehumidifierCount,
         )}
@@ -72,7 +72,7 @@ export function RecommendationMeters({
         value={comparison.airMoverCount}
         minimum={airMovers.min}
         target={formatRange(airMovers)}
-        status={getStatus(
+        status={getMeterStatus(
           missingAirMoverCount > 0 ? `${missingAirMoverCount} short` : null,
           comparison.surplusAirMoverCount,
         )}

@@ -62,7 +62,7 @@ export function UnitSources({ jobId, selection }: UnitSourcesProps): ReactElemen
     () => inventory.filter((item) => hasStatus(item, 'available')).length,
     [inventory],
   );
-  const close = (): void => setOpenSource(null);
+  const closeSource = (): void => setOpenSource(null);
 
   return (
     <>
@@ -90,15 +90,15 @@ export function UnitSources({ jobId, selection }: UnitSourcesProps): ReactElemen
         </ListGroup>
       </Section>
       {openSource === 'label' && (
-        <LabelScanSheet jobId={jobId} selection={selection} onClose={close} />
+        <LabelScanSheet jobId={jobId} selection={selection} onClose={closeSource} />
       )}
       {openSource === 'inventory' && (
-        <InventoryPicker jobId={jobId} selection={selection} onClose={close} />
+        <InventoryPicker jobId={jobId} selection={selection} onClose={closeSource} />
       )}
       {openSource === 'untracked' && (
         <UntrackedSheet
           onAdd={(group) => selection.setUntrackedGroups([...untrackedGroups, group])}
-          onClose={close}
+          onClose={closeSource}
         />
       )}
     </>

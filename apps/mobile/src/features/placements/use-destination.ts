@@ -49,7 +49,7 @@ function listDehumidifiers(
   chamberId: string,
   units: readonly ArrivingUnit[],
 ): Pick<ArrivingUnit, 'placementId' | 'name'>[] {
-  const otherChamberUnitsTMP = getOpenPlacements(records)
+  const existingUnits = getOpenPlacements(records)
     .filter(({ id, chamber_id }) => {
       return chamber_id === chamberId && !units.some(({ placementId }) => placementId === id);
     })
@@ -58,7 +58,7 @@ function listDehumidifiers(
       name: getPlacementName(records, placement),
       type: placement.equipment_type,
     }));
-  return [...units, ...otherChamberUnitsTMP].filter(({ type }) => type === 'dehumidifier');
+  return [...units, ...existingUnits].filter(({ type }) => type === 'dehumidifier');
 }
 
 /** The chamber, room, time and sensor points for `units`, which are being placed or moved. */

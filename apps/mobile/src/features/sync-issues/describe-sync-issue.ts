@@ -59,7 +59,7 @@ export function summarizeOperations(operations: readonly Operation[]): string {
     .join('. ');
 }
 
-function capitalize(text: string): string {
+function capitalizeFirstLetter(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
@@ -80,7 +80,7 @@ function formatFields({ kind, payload }: Operation, timeZone: string): string {
     )
     .map(
       ([name, value]) =>
-        `${capitalize(name.replaceAll('_', ' '))}: ${formatValue(value, timeZone)}`,
+        `${capitalizeFirstLetter(name.replaceAll('_', ' '))}: ${formatValue(value, timeZone)}`,
     )
     .join('\n');
 }

@@ -33,7 +33,7 @@ export interface AreaReadings {
 }
 
 /** A remote visit holds a whole day of samples, of which each point shows its last. */
-function keepLastPerKey<Reading>(
+function selectLastPerKey<Reading>(
   readings: Reading[],
   getKey: (reading: Reading) => string,
 ): Reading[] {
@@ -48,7 +48,7 @@ function listAirItems(records: JobRecords, visit: Row<'visits'>): AirItem[] {
   const resolveOutletName = createOutletNameResolver(records);
   const currentReadings = readings.filter(({ voided }) => !voided);
   const shownReadings = visit.remote
-    ? keepLastPerKey(readings, (reading) =>
+    ? selectLastPerKey(readings, (reading) =>
         [reading.chamber_id, reading.point, reading.equipment_id].join(),
       )
     : readings;
@@ -74,7 +74,7 @@ function listMoistureItems(records: JobRecords, visit: Row<'visits'>): MoistureI
     [visit],
   );
   return (
-    visit.remote ? keepLastPerKey(readings, (reading) => reading.moisture_point_id) : readings
+    visit.remote ? selectLastPerKey(readings, (reading) => reading.moisture_point_id) : readings
   )
     .flatMap((reading): MoistureItem[] => {
       const point = pointsById.get(reading.moisture_point_id);

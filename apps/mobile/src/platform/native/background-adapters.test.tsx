@@ -99,7 +99,7 @@ describe('background fetch', () => {
     await jest.advanceTimersByTimeAsync(0);
   }
 
-  it('asks for a run every 15 minutes, also after termination', async () => {
+  it('schedules a run every 15 minutes, also after termination', async () => {
     await emitFetchEvents(jest.fn());
 
     expect(native.nativeBackgroundFetch.configure).toHaveBeenCalledWith(

@@ -17,24 +17,25 @@ import { getCompanyMediaPrefix } from '../../adapters/media-storage';
 const server = await useTestServer();
 const NEW_PASSWORD = 'a different password';
 
-const post = (path: string, body: unknown) => sendRequest(server, 'POST', path, { body });
-const logIn = (email: string, password = TEST_PASSWORD) => post('/auth/login', { email, password });
+const postJson = (path: string, body: unknown) => sendRequest(server, 'POST', path, { body });
+const logIn = (email: string, password = TEST_PASSWORD) =>
+  postJson('/auth/login', { email, password });
 const getSession = (token: string) => sendRequest(server, 'GET', '/auth/session', { token });
-const register = (values: object) =>
-  post('/auth/register', {
+const postRegistration = (values: object) =>
+  postJson('/auth/register', {
     name: 'Sam',
     email: `${randomUUID()}@example.com`,
     password: TEST_PASSWORD,
     ...values,
   });
-const repeat = <Result>(count: number, run: (index: number) => Promise<Result>) =>
+const runRepeatedly = <Result>(count: number, run: (index: number) => Promise<Result>) =>
   Promise.all(Array.from({ length: count }, (_, index) => run(index)));
 
 beforeEach(() => server.context.pool.query('DELETE FROM rate_limits'));
 
 describe('registration', () => {
   it('makes the creator of a company its admin', async () => {
-    const { body } = await register({ company_name: 'Acme Dry' });
+    const { body } = await postRegistration({ company_name: 'Acme Dry' });
 
     expect(body).toMatchObject({
       user: { role: 'admin' },
@@ -45,7 +46,7 @@ describe('registration', () => {
   it('joins as a technician with an invite code in lower case and with spaces', async () => {
     const { company } = await registerCompany(server);
 
-    const { body } = await register({
+    const { body } = await postRegistration({
       invite_code: ` ${company.invite_code.toLowerCase().replace(/^.{4}/, '$& ')}`,
     });
 
@@ -56,13 +57,15 @@ describe('registration', () => {
   });
 
   it('refuses an unknown invite code', async () => {
-    expect(getFailure(await register({ invite_code: 'AAAAAAAA' }))).toBe('400 invalid_invite_code');
+    expect(getFailure(await postRegistration({ invite_code: 'AAAAAAAA' }))).toBe(
+      '400 invalid_invite_code',
+    );
   });
 
   it('creates one account when an address registers twice at once, in different case', async () => {
     const responses = await Promise.all(
       ['twin@example.com', 'Twin@Example.com'].map((email) =>
-        register({ email, company_name: 'Twin' }),
+        postRegistration({ email, company_name: 'Twin' }),
       ),
     );
 
@@ -80,7 +83,10 @@ describe('registration', () => {
       'email must be an email address such as name@example.com',
     ],
   ])('explains the fault in %j', async (values, message) => {
-    expect(await register(values)).toMatchObject({ status: 400, body: { error: { message } } });
+    expect(await postRegistration(values)).toMatchObject({
+      status: 400,
+      body: { error: { message } },
+    });
   });
 
   it('stores the password as an Argon2id hash', async () => {
@@ -149,7 +155,7 @@ describe('rate limits', () => {
     const instances = [server, await server.startInstance()];
     const { email } = await registerCompany(server);
 
-    const responses = await repeat(20, (index) =>
+    const responses = await runRepeatedly(20, (index) =>
       sendRequest(instances[index % 2], 'POST', '/auth/login', {
         body: { email, password: 'wrong' },
       }),
@@ -163,7 +169,7 @@ describe('rate limits', () => {
 
   it('refuses the right password after 10 failures, and says when to retry', async () => {
     const { email } = await registerCompany(server);
-    await repeat(10, () => logIn(email, 'wrong'));
+    await runRepeatedly(10, () => logIn(email, 'wrong'));
 
     const response = await logIn(email);
 
@@ -173,7 +179,7 @@ describe('rate limits', () => {
 
   it('accepts the password again after 15 minutes', async () => {
     const { email } = await registerCompany(server);
-    await repeat(11, () => logIn(email, 'wrong'));
+    await runRepeatedly(11, () => logIn(email, 'wrong'));
     vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + 15 * 60_000 });
     onTestFinished(() => void vi.useRealTimers());
 
@@ -188,9 +194,13 @@ describe('rate limits', () => {
   });
 
   it('refuses an IP address after 100 wrong invite codes', async () => {
-    await repeat(100, (index) => register({ invite_code: String(10_000_000 + index) }));
+    await runRepeatedly(100, (index) =>
+      postRegistration({ invite_code: String(10_000_000 + index) }),
+    );
 
-    expect(getFailure(await register({ invite_code: 'AAAAAAAA' }))).toBe('429 rate_limited');
+    expect(getFailure(await postRegistration({ invite_code: 'AAAAAAAA' }))).toBe(
+      '429 rate_limited',
+    );
   });
 });
 
@@ -280,9 +290,9 @@ describe('deleting the account', () => {
 });
 
 describe('a forgotten password', () => {
-  const requestCode = (email: string) => post('/auth/sign-in-code', { email });
-  const reset = (email: string, code: string) =>
-    post('/auth/reset-password', { email, code, new_password: NEW_PASSWORD });
+  const requestCode = (email: string) => postJson('/auth/sign-in-code', { email });
+  const postPasswordReset = (email: string, code: string) =>
+    postJson('/auth/reset-password', { email, code, new_password: NEW_PASSWORD });
 
   async function waitForCode(email: string) {
     const { text } = await server.mailSink.waitForMessage(({ to }) => to.includes(email));
@@ -298,7 +308,7 @@ describe('a forgotten password', () => {
   it('is replaced with the emailed code', async () => {
     const { email, code } = await registerAndRequestCode();
 
-    await reset(email, code.toLowerCase());
+    await postPasswordReset(email, code.toLowerCase());
 
     expect((await logIn(email, NEW_PASSWORD)).status).toBe(200);
   });
@@ -306,7 +316,7 @@ describe('a forgotten password', () => {
   it('takes the earlier tokens with it', async () => {
     const { email, code, token } = await registerAndRequestCode();
 
-    await reset(email, code);
+    await postPasswordReset(email, code);
 
     expect((await getSession(token)).status).toBe(401);
   });
@@ -314,7 +324,7 @@ describe('a forgotten password', () => {
   it('accepts a code once, also from parallel requests', async () => {
     const { email, code } = await registerAndRequestCode();
 
-    const responses = await repeat(3, () => reset(email, code));
+    const responses = await runRepeatedly(3, () => postPasswordReset(email, code));
 
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 400, 400]);
   });
@@ -324,34 +334,38 @@ describe('a forgotten password', () => {
 
     server.clock.advance({ minutes: 30 });
 
-    expect(getFailure(await reset(email, code))).toBe('400 invalid_sign_in_code');
+    expect(getFailure(await postPasswordReset(email, code))).toBe('400 invalid_sign_in_code');
   });
 
   it("refuses another account's code", async () => {
     const [first, second] = [await registerAndRequestCode(), await registerAndRequestCode()];
 
-    expect(getFailure(await reset(first.email, second.code))).toBe('400 invalid_sign_in_code');
+    expect(getFailure(await postPasswordReset(first.email, second.code))).toBe(
+      '400 invalid_sign_in_code',
+    );
   });
 
   it('refuses the right code after 10 wrong ones', async () => {
     const { email, code } = await registerAndRequestCode();
-    await repeat(10, () => reset(email, 'AAAAAAAA'));
+    await runRepeatedly(10, () => postPasswordReset(email, 'AAAAAAAA'));
 
-    expect(getFailure(await reset(email, code))).toBe('429 rate_limited');
+    expect(getFailure(await postPasswordReset(email, code))).toBe('429 rate_limited');
   });
 
   it('answers 204 to an address without an account, and sends it nothing', async () => {
-    const response = await requestCode('stranger@example.com');
+    const response = await requestCode('unregistered@example.com');
     await registerAndRequestCode();
 
     expect(response.status).toBe(204);
-    expect(server.mailSink.messages.flatMap(({ to }) => to)).not.toContain('stranger@example.com');
+    expect(server.mailSink.messages.flatMap(({ to }) => to)).not.toContain(
+      'unregistered@example.com',
+    );
   });
 
   it('refuses an 11th request for a code', async () => {
-    await repeat(10, () => requestCode('stranger@example.com'));
+    await runRepeatedly(10, () => requestCode('unregistered@example.com'));
 
-    expect(getFailure(await requestCode('stranger@example.com'))).toBe('429 rate_limited');
+    expect(getFailure(await requestCode('unregistered@example.com'))).toBe('429 rate_limited');
   });
 
   it('gets its code after the mail server recovers', async () => {
@@ -369,6 +383,6 @@ describe('a forgotten password', () => {
 
     await server.mailSink.start();
 
-    expect((await reset(email, await waitForCode(email))).status).toBe(200);
+    expect((await postPasswordReset(email, await waitForCode(email))).status).toBe(200);
   });
 });

@@ -21,7 +21,7 @@ const TELEMETRY_SIGNAL_INTERVAL_MS = 5000;
 const SIGNAL_INTERVAL_MS = 100;
 
 /** The returned function calls `callback` at once, or when `intervalMs` has passed since the last call. */
-function throttle(callback: () => void, intervalMs: number): () => void {
+function throttleCallback(callback: () => void, intervalMs: number): () => void {
   let isWaiting = false;
   let isRequested = false;
   return function requestCall() {
@@ -49,7 +49,7 @@ export function serveLiveConnection(
 
   const isOpen = (): boolean => socket.readyState === socket.OPEN;
 
-  function send(event: LiveEvent): void {
+  function sendEvent(event: LiveEvent): void {
     if (isOpen()) socket.send(JSON.stringify(event));
   }
 
@@ -77,13 +77,16 @@ export function serveLiveConnection(
   async function sendNewAlerts(): Promise<void> {
     const page = await getAlertPage(repository, cursor);
     cursor = page.cursor;
-    if (page.alerts.length > 0) send({ type: 'alerts', ...page });
+    if (page.alerts.length > 0) sendEvent({ type: 'alerts', ...page });
     if (page.has_more) enqueueStep(sendNewAlerts);
   }
 
-  const sendSignal = async (): Promise<void> => send({ type: 'sync' });
-  const signalEdit = throttle(() => enqueueStep(sendSignal), SIGNAL_INTERVAL_MS);
-  const signalTelemetry = throttle(() => enqueueStep(sendSignal), TELEMETRY_SIGNAL_INTERVAL_MS);
+  const sendSignal = async (): Promise<void> => sendEvent({ type: 'sync' });
+  const signalEdit = throttleCallback(() => enqueueStep(sendSignal), SIGNAL_INTERVAL_MS);
+  const signalTelemetry = throttleCallback(
+    () => enqueueStep(sendSignal),
+    TELEMETRY_SIGNAL_INTERVAL_MS,
+  );
 
   const unsubscribe = context.companyChanges.subscribe(companyId, ({ tables }) => {
     if (tables.includes('users')) enqueueStep(checkToken);
@@ -92,12 +95,12 @@ export function serveLiveConnection(
     else signalEdit();
   });
 
-  // A ping finds a dead phone. JavaScript on the phone sees no pings, so it gets a message too.
+  // A ping detects a half-open socket. The WebSocket API exposes no pings, so a message follows.
   const heartbeatTimer = setInterval(() => {
     if (!isAlive) return socket.terminate();
     isAlive = false;
     socket.ping();
-    send({ type: 'heartbeat' });
+    sendEvent({ type: 'heartbeat' });
     enqueueStep(checkToken);
   }, HEARTBEAT_INTERVAL_MS);
 

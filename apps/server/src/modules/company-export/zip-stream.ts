@@ -28,13 +28,13 @@ function addEntry(
 export function createZipStream(entries: AsyncIterable<ZipEntry>, modifiedAt: Date): Readable {
   const zipFile = new ZipFile();
   const output = zipFile.outputStream as Readable;
-  const fail = (error: Error): void => void output.destroy(error);
-  zipFile.on('error', fail);
+  const destroyOutput = (error: Error): void => void output.destroy(error);
+  zipFile.on('error', destroyOutput);
 
   async function addEntries(): Promise<void> {
-    for await (const entry of entries) await addEntry(zipFile, entry, modifiedAt, fail);
+    for await (const entry of entries) await addEntry(zipFile, entry, modifiedAt, destroyOutput);
     zipFile.end();
   }
-  addEntries().catch(fail);
+  addEntries().catch(destroyOutput);
   return output;
 }

@@ -39,13 +39,13 @@ async function calculateMatchRate(addresses, formatText, isMatch) {
 beforeEach(() => sql`TRUNCATE street_addresses`.execute(database));
 
 describe('real addresses', () => {
-  const withoutCommas = (address) => formatAddress(address).replaceAll(',', '');
-  const withAbbreviations = (address) =>
+  const formatWithoutCommas = (address) => formatAddress(address).replaceAll(',', '');
+  const formatWithAbbreviations = (address) =>
     formatAddress(address).replace(' Street', ' St').replace(' Avenue', ' Ave.');
 
   it.each([
     ['with commas', formatAddress],
-    ['without commas', withoutCommas],
+    ['without commas', formatWithoutCommas],
   ])('resolves 99 percent to ZIP precision, typed %s', async (_name, formatText) => {
     const isMatch = (result) => result?.precision === 'postal_code';
 
@@ -54,8 +54,8 @@ describe('real addresses', () => {
 
   it.each([
     ['with commas', formatAddress],
-    ['without commas', withoutCommas],
-    ['with "St" for "Street"', withAbbreviations],
+    ['without commas', formatWithoutCommas],
+    ['with "St" for "Street"', formatWithAbbreviations],
   ])(
     'resolves 97 percent of an imported half to the exact point, typed %s',
     async (_name, formatText) => {

@@ -12,7 +12,7 @@ const server = await useTestServer();
 const admin = await registerCompany(server);
 let jobId: string;
 
-const share = async (body?: object) =>
+const requestShareLink = async (body?: object) =>
   (await admin.request('POST', `/jobs/${jobId}/share`, body)).body.url;
 const getPageStatus = async (url: string) => (await fetch(url)).status;
 const closeJob = () =>
@@ -23,38 +23,40 @@ beforeEach(async () => {
 });
 
 it('creates a link with 128 random bits', async () => {
-  expect(await share()).toMatch(new RegExp(`^${server.url}/drying-logs/[0-9a-f]{32}$`));
+  expect(await requestShareLink()).toMatch(new RegExp(`^${server.url}/drying-logs/[0-9a-f]{32}$`));
 });
 
 it('returns the same link to parallel requests', async () => {
-  expect(new Set(await Promise.all([share(), share(), share()])).size).toBe(1);
+  expect(
+    new Set(await Promise.all([requestShareLink(), requestShareLink(), requestShareLink()])).size,
+  ).toBe(1);
 });
 
 it('leaves photos out by default', async () => {
-  await share();
+  await requestShareLink();
 
   expect(await admin.pullRow('jobs', jobId)).toMatchObject({ share_includes_photos: false });
 });
 
 it('keeps the photo setting when a later request has none', async () => {
-  await share({ include_photos: true });
+  await requestShareLink({ include_photos: true });
 
-  await share();
+  await requestShareLink();
 
   expect(await admin.pullRow('jobs', jobId)).toMatchObject({ share_includes_photos: true });
 });
 
 it('keeps a revoked link closed after the job is shared again', async () => {
-  const revokedUrl = await share();
+  const revokedUrl = await requestShareLink();
   await admin.request('DELETE', `/jobs/${jobId}/share`);
 
-  const newUrl = await share();
+  const newUrl = await requestShareLink();
 
   expect([await getPageStatus(revokedUrl), await getPageStatus(newUrl)]).toEqual([404, 200]);
 });
 
 it('answers 404 after the job is deleted', async () => {
-  const url = await share();
+  const url = await requestShareLink();
 
   await admin.save(createDelete('jobs', jobId));
 
@@ -65,7 +67,7 @@ it.each([
   [89, 200],
   [90, 410],
 ])('%d days after closing answers %d', async (days, expected) => {
-  const url = await share();
+  const url = await requestShareLink();
   await closeJob();
 
   server.clock.advance({ days });
@@ -84,7 +86,7 @@ it('answers 404 to a token with a NUL character', async () => {
 });
 
 it('keeps the page out of indexes, caches and referrers, and allows no script', async () => {
-  const { headers } = await fetch(await share());
+  const { headers } = await fetch(await requestShareLink());
 
   expect(Object.fromEntries(headers)).toMatchObject({
     'x-robots-tag': 'noindex, nofollow',

@@ -1,4 +1,4 @@
-/** Removes rows and files for good. */
+/** Hard-deletes rows and their files. */
 import { JOB_TABLE_NAMES, TABLE_NAMES } from '@drying/protocol/tables';
 import { sql } from 'kysely';
 import { getCompanyMediaPrefix, getJobMediaPrefix } from '../../adapters/media-storage';

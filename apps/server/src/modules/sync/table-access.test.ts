@@ -24,7 +24,7 @@ import { runCompanyTransaction } from '../../database/company-transaction';
 
 const server = await useTestServer();
 const admin = await registerCompany(server);
-const stranger = await registerCompany(server);
+const otherCompanyAdmin = await registerCompany(server);
 const technician = await joinCompany(server, admin);
 const removedMember = await joinCompany(server, admin);
 await admin.request('DELETE', `/team/members/${removedMember.user.id}`);
@@ -134,7 +134,7 @@ describe.each(TABLE_NAMES)('%s', (table) => {
   });
 
   it('is not pulled by another company', async () => {
-    expect(await stranger.pullRow(table, rowId, jobId)).toBeUndefined();
+    expect(await otherCompanyAdmin.pullRow(table, rowId, jobId)).toBeUndefined();
   });
 
   it('is not changed by another company', async () => {
@@ -155,10 +155,12 @@ describe.each(TABLE_NAMES)('%s', (table) => {
   it.each(Object.entries(TABLES[table].references))(
     "cannot set %s to another company's row",
     async (field, parentTable) => {
-      const ownRows = await saveEveryTable(stranger);
+      const ownRows = await saveEveryTable(otherCompanyAdmin);
 
-      const results = await stranger.push(
-        copyRow(ownRows[table], stranger.company.id, { [field]: rows[parentTable].payload.id }),
+      const results = await otherCompanyAdmin.push(
+        copyRow(ownRows[table], otherCompanyAdmin.company.id, {
+          [field]: rows[parentTable].payload.id,
+        }),
       );
 
       expect(getOutcomes(results)).toEqual(['reference_not_found']);
@@ -190,7 +192,7 @@ describe.each(TABLE_NAMES)('%s', (table) => {
 
 it('keeps operation ids apart between companies', async () => {
   const operation = createInsert('jobs');
-  await stranger.save({ ...createInsert('jobs'), id: operation.id });
+  await otherCompanyAdmin.save({ ...createInsert('jobs'), id: operation.id });
 
   await admin.save(operation);
 

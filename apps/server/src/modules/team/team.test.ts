@@ -16,8 +16,9 @@ let technician: TestUser;
 
 const setRole = (actor: TestUser, { user }: TestUser, role: string) =>
   actor.request('PUT', `/team/members/${user.id}/role`, { role });
-const remove = ({ user }: TestUser) => admin.request('DELETE', `/team/members/${user.id}`);
-const restore = ({ user }: TestUser) => admin.request('POST', `/team/members/${user.id}/restore`);
+const removeMember = ({ user }: TestUser) => admin.request('DELETE', `/team/members/${user.id}`);
+const restoreMember = ({ user }: TestUser) =>
+  admin.request('POST', `/team/members/${user.id}/restore`);
 const logIn = ({ email, password }: TestUser) =>
   sendRequest(server, 'POST', '/auth/login', { body: { email, password } });
 
@@ -75,7 +76,7 @@ describe('the last admin', () => {
   });
 
   it('cannot be removed', async () => {
-    expect(getFailure(await remove(admin))).toBe('409 last_admin');
+    expect(getFailure(await removeMember(admin))).toBe('409 last_admin');
   });
 
   it('remains when two admins demote each other at once', async () => {
@@ -88,7 +89,7 @@ describe('the last admin', () => {
 });
 
 describe('a removed member', () => {
-  beforeEach(() => remove(technician));
+  beforeEach(() => removeMember(technician));
 
   it('cannot sign in', async () => {
     expect(getFailure(await logIn(technician))).toBe('403 member_removed');
@@ -106,7 +107,7 @@ describe('a removed member', () => {
   });
 
   it('signs in as the same user after a restore', async () => {
-    await restore(technician);
+    await restoreMember(technician);
 
     expect((await logIn(technician)).body).toMatchObject({
       user: { id: technician.user.id, removed_at: null },
@@ -114,7 +115,7 @@ describe('a removed member', () => {
   });
 
   it('does not get their old token back with a restore', async () => {
-    await restore(technician);
+    await restoreMember(technician);
 
     expect(getFailure(await technician.request('GET', '/auth/session'))).toBe('401 unauthorized');
   });
@@ -129,12 +130,12 @@ describe('a removed member', () => {
   it('cannot be restored after signing up again', async () => {
     await registerCompany(server, { email: technician.email });
 
-    expect(getFailure(await restore(technician))).toBe('409 email_in_use');
+    expect(getFailure(await restoreMember(technician))).toBe('409 email_in_use');
   });
 });
 
 it('cannot restore a member who deleted their account', async () => {
   await technician.request('POST', '/auth/delete-account', { password: TEST_PASSWORD });
 
-  expect(getFailure(await restore(technician))).toBe('409 account_deleted');
+  expect(getFailure(await restoreMember(technician))).toBe('409 account_deleted');
 });
