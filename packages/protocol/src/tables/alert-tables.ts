@@ -1,14 +1,14 @@
 import { AIR_POINTS, ALERT_TYPES } from '@drying/domain/vocabulary';
 import { z } from 'zod';
 import { createNumberSchema, defaultToNull, idSchema, timestampSchema } from '../fields';
-import { ADMINS, MEMBERS, NOBODY, type TableDeclaration } from './table-declaration';
+import { ADMINS, MEMBERS, NO_ROLES, type TableDeclaration } from './table-declaration';
 
 const thresholdSchema = createNumberSchema({ min: -20, max: 2000 });
 
 /** `id` is `createAlertRuleId(job_id, type)`. */
 export const alertRules = {
   scope: 'job',
-  permissions: { insert: ADMINS, update: ADMINS, delete: NOBODY },
+  permissions: { insert: ADMINS, update: ADMINS, delete: NO_ROLES },
   fields: {
     job_id: idSchema,
     type: z.enum(ALERT_TYPES),
@@ -25,7 +25,7 @@ export const alertRules = {
 
 export const alertEvents = {
   scope: 'job',
-  permissions: { insert: NOBODY, update: MEMBERS, delete: NOBODY },
+  permissions: { insert: NO_ROLES, update: MEMBERS, delete: NO_ROLES },
   fields: { acknowledged: z.boolean().default(false) },
   serverFields: {
     job_id: defaultToNull(idSchema),

@@ -10,13 +10,13 @@ import {
   shortTextSchema,
   timestampSchema,
 } from '../fields';
-import { ADMINS, MEMBERS, NOBODY, type TableDeclaration } from './table-declaration';
+import { ADMINS, MEMBERS, NO_ROLES, type TableDeclaration } from './table-declaration';
 
 const toleranceSchema = createNumberSchema(DRY_GOAL_TOLERANCE_RANGE);
 
 export const companies = {
   scope: 'company',
-  permissions: { insert: NOBODY, update: ADMINS, delete: NOBODY },
+  permissions: { insert: NO_ROLES, update: ADMINS, delete: NO_ROLES },
   fields: {
     name: nameSchema,
     phone: shortTextSchema.default(''),
@@ -42,7 +42,7 @@ export const companies = {
 /** A member may update only their own row. */
 export const users = {
   scope: 'company',
-  permissions: { insert: NOBODY, update: MEMBERS, delete: NOBODY },
+  permissions: { insert: NO_ROLES, update: MEMBERS, delete: NO_ROLES },
   fields: {
     name: nameSchema,
     email_alerts_enabled: z.boolean().default(true),

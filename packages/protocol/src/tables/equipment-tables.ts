@@ -22,7 +22,7 @@ import {
   APPEND_ONLY,
   EDITABLE_BY_MEMBERS,
   MEMBERS,
-  NOBODY,
+  NO_ROLES,
   type TableDeclaration,
 } from './table-declaration';
 
@@ -57,7 +57,7 @@ export const REPORTED_EQUIPMENT_FIELDS = {
 /** `id` is `createEquipmentId(company_id, serial)`. A technician may insert only a smart unit. */
 export const equipment = {
   scope: 'company',
-  permissions: { insert: MEMBERS, update: MEMBERS, delete: NOBODY },
+  permissions: { insert: MEMBERS, update: MEMBERS, delete: NO_ROLES },
   fields: {
     type: z.enum(EQUIPMENT_TYPES),
     serial: serialSchema,

@@ -19,7 +19,7 @@ export interface TableDeclaration {
 
 export const MEMBERS = ['admin', 'tech'] as const;
 export const ADMINS = ['admin'] as const;
-export const NOBODY = [] as const;
+export const NO_ROLES = [] as const;
 
 export const EDITABLE_BY_MEMBERS = { insert: MEMBERS, update: MEMBERS, delete: MEMBERS } as const;
-export const APPEND_ONLY = { insert: MEMBERS, update: NOBODY, delete: NOBODY } as const;
+export const APPEND_ONLY = { insert: MEMBERS, update: NO_ROLES, delete: NO_ROLES } as const;
