@@ -34,7 +34,7 @@ function listSvgTexts(chart) {
   return [...svg.matchAll(/>([^<]+)<\/text>/g)].map((match) => match[1]);
 }
 
-describe('downsample', () => {
+describe('downsampleSeries', () => {
   it('keeps a one-sample spike among 10,000', () => {
     const samples = createSamples(Array(10_000).fill(50).with(6_789, 95));
 

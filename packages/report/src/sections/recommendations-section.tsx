@@ -105,7 +105,7 @@ export function RecommendationsSection({ log }: SectionProps): VNode | null {
         columns={COLUMNS}
         rows={rows}
         notes={[
-          "Recommendations follow from each chamber's class, volume and floor or wet areas. Arrangements that lasted under an hour are left out.",
+          'Recommendations follow from each chamber’s class, volume and floor or wet areas. Arrangements that lasted under an hour are left out.',
         ]}
       />
     </Section>

@@ -91,7 +91,7 @@ function DryStandards({ records }: { records: JobRecords }): ReactElement {
         {standards.length > 0 && (
           <Section
             title="Measured in unaffected areas"
-            note="Each goal is its standard plus the company's tolerance. A point can have a goal of its own."
+            note="Each goal is its standard plus the company’s tolerance. A point can have a goal of its own."
           >
             <ListGroup>
               {standards.map((standard) => (

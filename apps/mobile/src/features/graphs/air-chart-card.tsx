@@ -89,7 +89,7 @@ export function AirChartCard({
         </>
       ) : (
         <Text variant="caption" color="muted">
-          Take this chamber's temperature and humidity on a visit to start its graph.
+          Take this chamber’s temperature and humidity on a visit to start its graph.
         </Text>
       )}
     </ChartCard>

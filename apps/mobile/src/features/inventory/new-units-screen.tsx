@@ -27,7 +27,7 @@ import {
 } from './unit-form';
 import { UnitFormFields } from './unit-form-fields';
 
-const TITLE = 'Add equipment';
+const TITLE = 'Add units';
 const MODE_OPTIONS = [
   { value: 'single', label: 'One unit' },
   { value: 'range', label: 'Numbered range' },

@@ -95,7 +95,7 @@ export function PointFormFields({
       <SafetyNotice advice={getMaterialAdvice(category, material)} />
       {isScaleFixed ? (
         <Field label="Meter scale">
-          <Text>{`${MOISTURE_SCALE_LABELS[scale]}. The point's readings use it, so it cannot change.`}</Text>
+          <Text>{`${MOISTURE_SCALE_LABELS[scale]}. The point’s readings use it, so it cannot change.`}</Text>
         </Field>
       ) : (
         <FormChoiceField

@@ -276,7 +276,7 @@ describe('a point', () => {
 
     await press('Edit point');
 
-    await expectText(/^Percent\. The point's readings use it/);
+    await expectText(/^Percent\. The point’s readings use it/);
     expect(screen.queryByText('Relative (pinless)')).toBeNull();
   });
 });

@@ -127,7 +127,7 @@ function ChamberSizing({ records, chamber }: ChamberProps): ReactElement {
         <EmptyState
           icon={Ruler}
           title="Measure a room first"
-          message="The recommendation comes from the size of this chamber's rooms."
+          message="The recommendation comes from the size of this chamber’s rooms."
           action={{
             label: 'Add room',
             onPress: () => router.push(`/jobs/${chamber.job_id}/rooms/new?chamberId=${chamber.id}`),

@@ -57,7 +57,7 @@ export function VisitEntry({ records, store, isJobDeleted }: VisitEntryProps): R
   const title = (
     <Touchable
       aria-label={`Visit · ${time}`}
-      accessibilityHint="Changes the visit's time and meter"
+      accessibilityHint="Changes the visit’s time and meter"
       onPress={editDetails}
       style={styles.title}
     >

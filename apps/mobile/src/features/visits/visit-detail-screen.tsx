@@ -106,7 +106,7 @@ function VisitDetail({ records, visit }: VisitProps): ReactElement {
         {visit.remote && (
           <Notice
             icon={RadioTower}
-            message={`The gateway sent ${formatCount(countReadingsByVisit(records).get(visit.id) ?? 0, 'reading')}. These are the day's last; Graphs shows them all.`}
+            message={`The gateway sent ${formatCount(countReadingsByVisit(records).get(visit.id) ?? 0, 'reading')}. These are the day’s last; Graphs shows them all.`}
           />
         )}
         {areas.map(({ chamberId, title: areaTitle, items }, index) => (
