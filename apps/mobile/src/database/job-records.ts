@@ -74,6 +74,17 @@ function hasSameItems(first: unknown[], second: unknown[]): boolean {
   return first.length === second.length && first.every((item, index) => item === second[index]);
 }
 
+/** The store returns the same array until a placement changes, so opening a job regroups nothing. */
+const placementGroupCache = new WeakMap<object, Map<string | null, Row<'placements'>[]>>();
+
+function getOpenPlacementsByUnit(store: MemoryStore): Map<string | null, Row<'placements'>[]> {
+  const placements = store.getRows('placements');
+  const groups =
+    placementGroupCache.get(placements) ?? groupBy(placements, (row) => row.equipment_id);
+  placementGroupCache.set(placements, groups);
+  return groups;
+}
+
 /**
  * Ends the placement of a unit that this phone has placed on another job, as the server does at the
  * next sync. Returns `placements` itself when none is affected.
@@ -82,7 +93,7 @@ function endDisplacedPlacements(
   placements: Row<'placements'>[],
   store: MemoryStore,
 ): Row<'placements'>[] {
-  const openPlacementsByUnit = groupBy(store.getRows('placements'), (row) => row.equipment_id);
+  const openPlacementsByUnit = getOpenPlacementsByUnit(store);
   const endedPlacements = placements.map((placement) => {
     if (placement.equipment_id === null) return placement;
     const unitPlacements = openPlacementsByUnit.get(placement.equipment_id) ?? [];
