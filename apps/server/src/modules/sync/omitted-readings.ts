@@ -2,7 +2,6 @@
  * A phone can compute the row of a reading that it has just uploaded, so it may ask the server not
  * to return it. That halves the traffic of a long upload.
  */
-import { idSchema } from '@drying/protocol/fields';
 import { isReadingTable, READING_TABLE_NAMES, type OperationResult } from '@drying/protocol/sync';
 import type { ChangeRange, CompanyTransaction } from '../../database/company-transaction';
 import type { OperationEnvelope } from './operation';
@@ -27,12 +26,15 @@ export function omitInsertedReadings(
     return { results, omittedReadings: null };
   }
 
-  const readingIds = new Set<unknown>(readings.map(({ id }) => id));
-  const isOmitted = (envelope: OperationEnvelope | undefined): boolean =>
-    isReadingTable(envelope?.table) &&
-    readingIds.has(
-      idSchema.safeParse((envelope?.payload as { id?: unknown } | undefined)?.id).data,
+  const readingIds = new Set(readings.map(({ id }) => id));
+  const isOmitted = (envelope: OperationEnvelope | undefined): boolean => {
+    const rowId = (envelope?.payload as { id?: unknown } | undefined)?.id;
+    return (
+      isReadingTable(envelope?.table) &&
+      typeof rowId === 'string' &&
+      readingIds.has(rowId.toLowerCase())
     );
+  };
   return {
     results: results.map((result, index) =>
       result.status === 'applied' && isOmitted(envelopes[index])
