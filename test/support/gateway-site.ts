@@ -15,8 +15,6 @@ export const NORMAL_POINT = { point: 'affected', temp_f: 70, rh: 50 };
 /** 84.1 GPP: above the default GPP range and inside the others. */
 export const HUMID_POINT = { point: 'affected', temp_f: 80, rh: 55 };
 
-export type GatewaySite = Awaited<ReturnType<typeof createGatewaySite>>;
-
 /** Both units were placed 48 hours ago, so the default ranges apply. */
 export async function createGatewaySite(
   server: { url: string },

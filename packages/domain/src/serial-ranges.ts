@@ -1,7 +1,7 @@
 import { normalizeSerial } from './identifiers';
 import { MAX_NAME_LENGTH } from './limits';
 
-export const MAX_SERIAL_RANGE_SIZE = 500;
+const MAX_SERIAL_RANGE_SIZE = 500;
 
 type SerialRangeFailureCause = 'too_long' | 'no_number' | 'mismatch' | 'descending' | 'too_many';
 

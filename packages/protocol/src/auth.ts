@@ -4,7 +4,7 @@ import { nameSchema, shortTextSchema } from './fields';
 import type { Row } from './tables';
 
 export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 200;
+const MAX_PASSWORD_LENGTH = 200;
 export const SIGN_IN_CODE_LIFETIME_MINUTES = 30;
 
 /** The length of invite codes and sign-in codes. */
@@ -17,18 +17,18 @@ export const emailSchema = shortTextSchema
   .regex(z.regexes.html5Email, 'must be an email address such as name@example.com');
 
 /** A password that is being checked. The minimum length applies only to a new one. */
-export const passwordSchema = z
+const passwordSchema = z
   .string('must be text')
   .min(1, { error: 'must not be empty', abort: true })
   .max(MAX_PASSWORD_LENGTH, `must have at most ${MAX_PASSWORD_LENGTH} characters`);
 
-export const newPasswordSchema = passwordSchema.min(
+const newPasswordSchema = passwordSchema.min(
   MIN_PASSWORD_LENGTH,
   `must have at least ${MIN_PASSWORD_LENGTH} characters`,
 );
 
 /** An invite code or a sign-in code. Letter case, spaces and hyphens are ignored. */
-export const codeSchema = shortTextSchema
+const codeSchema = shortTextSchema
   .overwrite((text) => text.replace(/[\s-]/g, '').toUpperCase())
   .length(CODE_LENGTH, `must have ${CODE_LENGTH} letters and digits`);
 
@@ -73,7 +73,6 @@ export const deleteAccountRequestSchema = z.object({ password: passwordSchema })
 
 export type RegisterRequest = z.infer<typeof registerRequestSchema>;
 export type LoginRequest = z.infer<typeof loginRequestSchema>;
-export type SignInCodeRequest = z.infer<typeof signInCodeRequestSchema>;
 export type ResetPasswordRequest = z.infer<typeof resetPasswordRequestSchema>;
 export type ChangePasswordRequest = z.infer<typeof changePasswordRequestSchema>;
 export type DeleteAccountRequest = z.infer<typeof deleteAccountRequestSchema>;

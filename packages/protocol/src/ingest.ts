@@ -13,7 +13,7 @@ import {
 import { rhSchema, temperatureSchema } from './tables/reading-tables';
 
 export const MAX_INGEST_BODY_BYTES = 256 * 1024;
-export const MAX_INGEST_ITEM_COUNT = 200;
+const MAX_INGEST_ITEM_COUNT = 200;
 export const INGEST_POSTS_PER_MINUTE = 20;
 export const INGEST_BURST_POST_COUNT = 1000;
 

@@ -42,7 +42,6 @@ export type TableName = keyof Tables;
 export type JobTableName = {
   [Name in TableName]: Tables[Name]['scope'] extends 'job' ? Name : never;
 }[TableName];
-export type CompanyTableName = Exclude<TableName, JobTableName>;
 
 export const TABLE_NAMES = Object.keys(TABLES) as TableName[];
 export const JOB_TABLE_NAMES = TABLE_NAMES.filter(

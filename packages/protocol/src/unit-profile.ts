@@ -23,7 +23,7 @@ import {
   shortTextSchema,
 } from './fields';
 
-export const UNIT_TYPES = ['dehumidifier', 'tag_sensor', 'moisture_sensor'] as const;
+const UNIT_TYPES = ['dehumidifier', 'tag_sensor', 'moisture_sensor'] as const;
 export type UnitType = (typeof UNIT_TYPES)[number];
 
 /** A unit advertises the service of its type. Every service has the same characteristics. */
@@ -95,7 +95,6 @@ const STATUS_SCHEMAS = {
 export type UnitStatus = z.output<(typeof STATUS_SCHEMAS)[UnitType]>;
 export type DehumidifierStatus = Extract<UnitStatus, { type: 'dehumidifier' }>;
 export type TagSensorStatus = Extract<UnitStatus, { type: 'tag_sensor' }>;
-export type MoistureSensorStatus = Extract<UnitStatus, { type: 'moisture_sensor' }>;
 
 const infoSchema = z.object({
   model: shortTextSchema,

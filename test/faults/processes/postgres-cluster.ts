@@ -12,8 +12,6 @@ const execFileAsync = promisify(execFile);
 /** PostgreSQL refuses to run as root. */
 const NOBODY = { uid: 65_534, gid: 65_534 };
 
-export type PostgresCluster = Awaited<ReturnType<typeof startPostgresCluster>>;
-
 export async function startPostgresCluster() {
   const binaryDirectory = (await execFileAsync('pg_config', ['--bindir'])).stdout.trim();
   const directory = await mkdtemp(path.join(tmpdir(), 'drying-cluster-'));

@@ -8,7 +8,7 @@ import {
 import type { ApiClient } from './api-client';
 import { ApiError } from './api-error';
 
-export const TRANSFER_INACTIVITY_TIMEOUT_MS = 30_000;
+const TRANSFER_INACTIVITY_TIMEOUT_MS = 30_000;
 
 function parseJson(text: string): unknown {
   try {

@@ -4,7 +4,7 @@ import { UnitConnection, type ConnectionTarget } from './unit-connection';
 import { UnitError } from './unit-error';
 
 /** Some Android phones hang on a fourth connection. */
-export const MAX_CONNECTION_COUNT = 3;
+const MAX_CONNECTION_COUNT = 3;
 
 /** Bounds the number of connections, and allows one at a time to each device. */
 export class ConnectionPool {

@@ -18,8 +18,8 @@ import { UnitError } from './unit-error';
 
 /** The ATT maximum. Android stays at 23 until asked; iOS negotiates by itself. */
 const REQUESTED_MTU = 517;
-export const CONNECT_TIMEOUT_MS = 6_000;
-export const OPERATION_TIMEOUT_MS = 3_000;
+const CONNECT_TIMEOUT_MS = 6_000;
+const OPERATION_TIMEOUT_MS = 3_000;
 /** For a self-test, and for a firmware chunk, which the unit writes to flash before it replies. */
 const SLOW_COMMAND_TIMEOUT_MS = 15_000;
 const SLOW_COMMANDS: UnitCommand['cmd'][] = ['diagnostics', 'fw_chunk'];

@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import type { App } from '../http/app';
 import { HttpError } from '../http/http-error';
 
-export const MAX_IMAGE_MEGAPIXELS = 50;
+const MAX_IMAGE_MEGAPIXELS = 50;
 
 export type ImageFormat = 'png' | 'jpeg';
 

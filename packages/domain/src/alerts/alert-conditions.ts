@@ -8,7 +8,7 @@ import type { AirPoint, AlertType } from '../vocabulary';
 import { getEffectiveAlertRule, type AlertRule } from './alert-rules';
 
 /** A gateway's report that is older than this raises and clears nothing. */
-export const MAX_REPORT_AGE_HOURS = 2;
+const MAX_REPORT_AGE_HOURS = 2;
 
 export interface AlertJob {
   id: string;

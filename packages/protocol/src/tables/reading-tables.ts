@@ -18,7 +18,7 @@ import { APPEND_ONLY, EDITABLE_BY_MEMBERS, type TableDeclaration } from './table
 export const temperatureSchema = createNumberSchema(TEMPERATURE_RANGE_F);
 export const rhSchema = createNumberSchema(RH_RANGE);
 /** The range of the wider scale. The writer also checks the range of the point's own scale. */
-export const moistureValueSchema = createNumberSchema(MOISTURE_RANGES.relative);
+const moistureValueSchema = createNumberSchema(MOISTURE_RANGES.relative);
 
 const moistureScaleSchema = z.enum(MOISTURE_SCALES).default('percent');
 

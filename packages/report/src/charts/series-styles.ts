@@ -3,15 +3,13 @@ import type { AirPoint } from '@drying/domain/vocabulary';
 
 export interface SeriesStyle {
   colors: { light: string; dark: string };
-  /** SVG path data in a `MARKER_SIZE` square. */
+  /** SVG path data in an 8 × 8 square. */
   markerPath: string;
   isMarkerFilled: boolean;
   /** Empty for a solid line. */
   dash: number[];
   lineWidth: number;
 }
-
-export const MARKER_SIZE = 8;
 
 const CIRCLE = 'M0 4A4 4 0 1 1 8 4A4 4 0 1 1 0 4Z';
 const SQUARE = 'M0 0H8V8H0Z';

@@ -6,7 +6,7 @@ import type { Database } from '../../database/database';
 import type { Session } from '../../session/session';
 import { groupAlerts, type AlertEntry } from './alert-lists';
 
-export const EARLIER_ALERT_LIMIT = 200;
+const EARLIER_ALERT_LIMIT = 200;
 
 export interface EarlierAlerts {
   entries: AlertEntry[];

@@ -14,7 +14,7 @@ import type { PermissionStatus } from '../../platform/permission';
 import type { Session } from '../../session/session';
 import { getStampValues, getStateValues } from './reported-values';
 
-export const STAMP_INTERVAL_MS = 5 * 60_000;
+const STAMP_INTERVAL_MS = 5 * 60_000;
 /** A coarser fix could put a unit 500 ft from where it stands and raise a location alert. */
 const MAX_POSITION_ERROR_M = 100;
 

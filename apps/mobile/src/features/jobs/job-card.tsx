@@ -135,7 +135,7 @@ export function OpenJobCard({ plannedJob, now }: OpenJobCardProps): ReactElement
   );
 }
 
-export function PendingBadge({ count }: { count: number }): ReactElement {
+function PendingBadge({ count }: { count: number }): ReactElement {
   return <Badge tone="primary" icon={CloudUpload} label={`${count} to upload`} />;
 }
 

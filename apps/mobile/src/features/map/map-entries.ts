@@ -15,7 +15,7 @@ export const MAX_PIN_COUNT = 200;
 /** Three decimals of a degree are about 350 ft, so the units of one building mostly share a pin. */
 const PIN_CELL_DECIMALS = 3;
 
-export const VISIT_GROUP_TONES: Record<VisitGroup, MapPinTone> = {
+const VISIT_GROUP_TONES: Record<VisitGroup, MapPinTone> = {
   needs_attention: 'danger',
   visit_today: 'primary',
   visited_today: 'success',

@@ -4,7 +4,7 @@ import { CompanyRepository, matchIds } from '../../database/company-repository';
 import type { Database } from '../../database/schema';
 
 /** Reads through `repository`, which may be an open transaction. Null if the job is missing. */
-export async function readJobRecords(
+async function readJobRecords(
   repository: CompanyRepository,
   jobId: string,
 ): Promise<JobRecords | null> {
