@@ -101,7 +101,7 @@ export function toCanvasRectangle(layout: MapLayout, feet: Rectangle): Rectangle
   };
 }
 
-/** A touch outside the room or close to a wall lands on that wall. */
+/** A touch outside the room or close to a wall snaps to that wall. */
 export function toRoomPosition(
   { room, walls, pixelsPerFoot }: MapLayout,
   touch: Position,

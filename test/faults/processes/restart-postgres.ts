@@ -39,7 +39,7 @@ export async function restartPostgres(deployment: Deployment): Promise<string> {
     }
   });
 
-  /** A job's first visit raises "Job started", which travels by WebSocket and by email. */
+  /** A job's first visit raises "Job started", which is delivered by WebSocket and by email. */
   async function checkDelivery(jobName: string): Promise<void> {
     const job = await savePhoneJob(writers[0], { name: jobName });
     const visitId = await saveWholeVisit(writers[0], job);

@@ -4,7 +4,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, SPACING } from './theme';
 
-/** Keeps a focused field and its error clear of the footer, which rides on the keyboard. */
+/** Keeps a focused field and its error clear of the footer, which moves with the keyboard. */
 const FOCUSED_FIELD_OFFSET = 120;
 
 /** The `contentContainerStyle` of a virtualized list that fills a screen. */

@@ -27,7 +27,7 @@ export function createSmtpMailer({ host, port, from, credentials }: SmtpSettings
     host,
     port,
     secure: port === IMPLICIT_TLS_PORT,
-    // A password never travels unencrypted.
+    // A password is never sent unencrypted.
     requireTLS: credentials !== undefined,
     auth: credentials && { user: credentials.user, pass: credentials.password },
     connectionTimeout: SMTP_TIMEOUT_MS,

@@ -10,7 +10,7 @@ import {
   LOSS_CLASS_OPTIONS,
 } from '../jobs/loss-options';
 
-/** The option that stands for null, which selects the job's class or category. */
+/** The option that represents null, which selects the job's class or category. */
 const INHERITED = 0;
 
 const { fields } = TABLES.chambers;

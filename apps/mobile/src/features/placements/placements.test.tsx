@@ -25,7 +25,7 @@ async function createSite(jobValues = {}) {
   const placeUnit = async (serial: string, values?: object, site = job) =>
     saveRow(admin, 'placements', { ...site, equipment_id: await addUnit(serial, values) });
   const launchAtPath = (path: string) => launchApp(admin, `/jobs/${job.job_id}${path}`);
-  return { admin, job, addUnit, placeUnit, launch: launchAtPath };
+  return { admin, job, addUnit, placeUnit, launchAtPath };
 }
 
 async function confirmPlacement() {
@@ -36,7 +36,7 @@ async function confirmPlacement() {
 
 describe('placing equipment', () => {
   it('places picked units in the chosen chamber and room', async () => {
-    const { admin, job, addUnit, launch: launchAtPath } = await createSite();
+    const { admin, job, addUnit, launchAtPath } = await createSite();
     const chamber_id = await saveRow(admin, 'chambers', { job_id: job.job_id, name: 'Basement' });
     const room_id = await saveRow(admin, 'rooms', { job_id: job.job_id, chamber_id });
     await Promise.all([addUnit('AM-101'), addUnit('AM-102'), addUnit('AM-103')]);
@@ -59,7 +59,7 @@ describe('placing equipment', () => {
   });
 
   it('bills each untracked unit of a quantity', async () => {
-    const { launch: launchAtPath } = await createSite();
+    const { launchAtPath } = await createSite();
     await launchAtPath('?tab=equipment');
 
     await press('Place equipment');
@@ -72,7 +72,7 @@ describe('placing equipment', () => {
   });
 
   it('numbers untracked units as the report does', async () => {
-    const { admin, job, launch: launchAtPath } = await createSite();
+    const { admin, job, launchAtPath } = await createSite();
     const placement = { ...job, equipment_type: 'air_mover' };
     await saveRow(admin, 'placements', { ...placement, untracked_unit_id: crypto.randomUUID() });
     await saveRow(admin, 'placements', { ...placement, untracked_unit_id: crypto.randomUUID() });
@@ -85,7 +85,7 @@ describe('placing equipment', () => {
   });
 
   it('asks for the capacity of an untracked dehumidifier', async () => {
-    const { launch: launchAtPath } = await createSite();
+    const { launchAtPath } = await createSite();
     await launchAtPath('/place-equipment');
 
     await press('Add untracked');
@@ -96,7 +96,7 @@ describe('placing equipment', () => {
   });
 
   it('clips a tag to a dehumidifier that is placed with it', async () => {
-    const { admin, addUnit, launch: launchAtPath } = await createSite();
+    const { admin, addUnit, launchAtPath } = await createSite();
     await addUnit('TG-1', { type: 'tag_sensor' });
     await addUnit('DH-1', { smart: false });
     const phone = await launchAtPath('/place-equipment');
@@ -116,7 +116,7 @@ describe('placing equipment', () => {
   });
 
   it('advises cleaning before air movers go into category 2 water', async () => {
-    const { launch: launchAtPath } = await createSite({ category: 2 });
+    const { launchAtPath } = await createSite({ category: 2 });
     await launchAtPath('/place-equipment');
 
     await press('Add untracked');
@@ -128,7 +128,7 @@ describe('placing equipment', () => {
   });
 
   it('replaces a suggested unit with a scanned one', async () => {
-    const { admin, job, addUnit, launch: launchAtPath } = await createSite();
+    const { admin, job, addUnit, launchAtPath } = await createSite();
     await saveRow(admin, 'rooms', job);
     await addUnit('DH-1', { smart: false, capacity_ppd: 70 });
     await Promise.all(['AM-1', 'AM-2', 'AM-3', 'AM-4'].map((serial) => addUnit(serial)));
@@ -147,7 +147,7 @@ describe('placing equipment', () => {
 
 describe('scanning a label', () => {
   it('names a code that is not in the inventory', async () => {
-    const { launch: launchAtPath } = await createSite();
+    const { launchAtPath } = await createSite();
     await launchAtPath('/place-equipment');
 
     await press('Scan a label');
@@ -157,7 +157,7 @@ describe('scanning a label', () => {
   });
 
   it('offers Settings when the camera is denied', async () => {
-    const { launch: launchAtPath } = await createSite();
+    const { launchAtPath } = await createSite();
     const phone = await launchAtPath('/place-equipment');
     phone.device.permissions.camera.promptResult = 'denied';
 
@@ -173,7 +173,7 @@ describe('scanning a label', () => {
   ])(
     'takes a unit from another job %s, which then says when its days ended',
     async (_name, isOnline) => {
-      const { admin, placeUnit, launch: launchAtPath } = await createSite();
+      const { admin, placeUnit, launchAtPath } = await createSite();
       const otherJob = await saveJob(admin, { name: 'Oak Avenue' });
       await placeUnit('AM-101', AIR_MOVER, otherJob);
       const phone = await launchAtPath('/place-equipment');
@@ -196,7 +196,7 @@ describe('scanning a label', () => {
 
 describe('a placed unit', () => {
   it('keeps one count of days across a move', async () => {
-    const { admin, job, placeUnit, launch: launchAtPath } = await createSite();
+    const { admin, job, placeUnit, launchAtPath } = await createSite();
     await saveRow(admin, 'chambers', { job_id: job.job_id, name: 'Basement' });
     await placeUnit('AM-101');
     await launchAtPath('?tab=equipment');
@@ -211,7 +211,7 @@ describe('a placed unit', () => {
   });
 
   it('binds a moisture sensor to a point without ending its placement', async () => {
-    const { admin, job, placeUnit, launch: launchAtPath } = await createSite();
+    const { admin, job, placeUnit, launchAtPath } = await createSite();
     const moisture_point_id = await saveRow(admin, 'moisture_points', job);
     const id = await placeUnit('MS-1', { type: 'moisture_sensor' });
     const phone = await launchAtPath(`/placements/${id}`);
@@ -226,7 +226,7 @@ describe('a placed unit', () => {
   });
 
   it('is picked up at the last visit unless another time is chosen', async () => {
-    const { admin, job, placeUnit, launch: launchAtPath } = await createSite();
+    const { admin, job, placeUnit, launchAtPath } = await createSite();
     await placeUnit('AM-101');
     await saveRow(admin, 'visits', { job_id: job.job_id, visited_at: '2026-10-06T16:00:00Z' });
     const phone = await launchAtPath('/pick-up');
@@ -240,7 +240,7 @@ describe('a placed unit', () => {
   });
 
   it('cannot be picked up before it was placed', async () => {
-    const { placeUnit, launch: launchAtPath } = await createSite();
+    const { placeUnit, launchAtPath } = await createSite();
     await placeUnit('AM-101');
     await launchAtPath('/pick-up');
 
@@ -253,7 +253,7 @@ describe('a placed unit', () => {
   });
 
   it('keeps the original time and the reason of an edit', async () => {
-    const { admin, job, placeUnit, launch: launchAtPath } = await createSite();
+    const { admin, job, placeUnit, launchAtPath } = await createSite();
     const phone = await launchAtPath(`/placements/${await placeUnit('AM-101')}`);
 
     await press('Edit times');
@@ -274,7 +274,7 @@ describe('a placed unit', () => {
   });
 
   it("keeps a teammate's pickup that syncs while the start is being edited", async () => {
-    const { admin, placeUnit, launch: launchAtPath } = await createSite();
+    const { admin, placeUnit, launchAtPath } = await createSite();
     const id = await placeUnit('AM-101');
     const phone = await launchAtPath(`/placements/${id}`);
     const removed_at = '2026-10-06T15:00:00.000Z';
@@ -292,7 +292,7 @@ describe('a placed unit', () => {
   });
 
   it('marks a tag whose dehumidifier was picked up as having no point', async () => {
-    const { admin, job, addUnit, placeUnit, launch: launchAtPath } = await createSite();
+    const { admin, job, addUnit, placeUnit, launchAtPath } = await createSite();
     const host_placement_id = await placeUnit('DH-1', { smart: false });
     const equipment_id = await addUnit('TG-1', { type: 'tag_sensor' });
     await saveRow(admin, 'placements', {
@@ -311,7 +311,7 @@ describe('a placed unit', () => {
   });
 
   it('is deleted when its placement is undone', async () => {
-    const { admin, placeUnit, launch: launchAtPath } = await createSite();
+    const { admin, placeUnit, launchAtPath } = await createSite();
     const phone = await launchAtPath(`/placements/${await placeUnit('AM-101')}`);
 
     await press('Undo placement');

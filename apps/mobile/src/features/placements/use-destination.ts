@@ -32,7 +32,7 @@ export interface DestinationForm {
   chamber: Row<'chambers'>;
   rooms: Row<'rooms'>[];
   roomId: string | null;
-  /** Null stands for the time of saving. */
+  /** Null means the time of saving. */
   placedAt: string | null;
   timeError: string | null;
   targetChoices: TargetChoice[];

@@ -6,7 +6,7 @@ import { WORK_QUANTITY_RANGE } from '@drying/protocol/tables/evidence-tables';
 import { z } from 'zod';
 import { createOptionalNumberTextSchema } from '../../ui/number-text-schema';
 
-/** The value of the chamber field that stands for a null `chamber_id`. */
+/** The value of the chamber field that represents a null `chamber_id`. */
 export const WHOLE_JOB = 'whole_job';
 
 /** A stored entry, or the initial values of a new one. */

@@ -1,5 +1,5 @@
 // Runs the app's Bluetooth layer through ble-plx's own JavaScript. Only the native module is
-// replaced, by one that speaks the native event and error formats to the simulated radio.
+// replaced, by one that adapts the native event and error formats to the simulated radio.
 import { DeviceEventEmitter, NativeModules, PermissionsAndroid, Platform } from 'react-native';
 import {
   LOW_LATENCY_OPTIONS,

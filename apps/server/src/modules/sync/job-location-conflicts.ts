@@ -1,5 +1,5 @@
 /**
- * A position measured on site beats one derived from the address, whichever was written later:
+ * A position measured on site overrides one derived from the address, whichever was written later:
  * another phone may geocode a job before the phone on site has a signal again.
  */
 type Values = Record<string, unknown>;

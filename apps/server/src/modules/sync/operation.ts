@@ -20,7 +20,7 @@ export interface Operation {
   payload: Record<string, unknown>;
 }
 
-/** Refuses one operation and its transaction group. The rest of the request goes on. */
+/** Refuses one operation and its transaction group. The request's other operations still apply. */
 export class Rejection extends Error {
   constructor(
     readonly code: RejectionCode,
