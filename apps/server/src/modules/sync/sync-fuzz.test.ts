@@ -88,6 +88,7 @@ function createMutatedOperation(inserts, transactionId, { index, kind, isGrouped
 
 it('answers every operation of a mutated batch, and stores only valid rows', async () => {
   const outcomes = new Set();
+  let companyCursor = 0;
 
   await fc.assert(
     fc.asyncProperty(
@@ -104,9 +105,10 @@ it('answers every operation of a mutated batch, and stores only valid rows', asy
 
         const page = await admin.sync({
           operations: [...inserts, ...operations],
-          cursors: { company: 0, [jobInserts.jobs.payload.id]: 0 },
+          cursors: { company: companyCursor, [jobInserts.jobs.payload.id]: 0 },
         });
 
+        companyCursor = page.cursors.company;
         expect(page.results).toHaveLength(inserts.length + operations.length);
         getOutcomes(page.results.slice(inserts.length)).forEach((outcome) => outcomes.add(outcome));
         // JSON turns NaN into null, which the row schemas refuse for a required number.
