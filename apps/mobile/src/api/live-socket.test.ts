@@ -98,6 +98,13 @@ describe('startLiveSocket', () => {
     expect(sockets).toHaveLength(2);
   });
 
+  it('closes a socket whose handshake finishes after it was stopped', () => {
+    stop();
+    sockets[0].close.mockClear();
+    sockets[0].onopen?.();
+    expect(sockets[0].close).toHaveBeenCalled();
+  });
+
   it('ignores a message that arrives after it was stopped', () => {
     stop();
     sendHeartbeat(sockets[0]);

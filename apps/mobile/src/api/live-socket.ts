@@ -54,8 +54,13 @@ export function startLiveSocket(
 
   function openSocket(cursor: number, isCurrent: () => boolean): void {
     const url = api.getUrl(`/events?since=${cursor}`).replace(/^http/, 'ws');
-    socket = services.createWebSocket(url, [BEARER_SUBPROTOCOL, api.getToken() ?? '']);
+    const newSocket = services.createWebSocket(url, [BEARER_SUBPROTOCOL, api.getToken() ?? '']);
+    socket = newSocket;
     setTimer(retryLater, SILENCE_TIMEOUT_MS);
+    // React Native on Android ignores `close` during the handshake, and the socket opens anyway.
+    socket.onopen = () => {
+      if (!isCurrent()) newSocket.close();
+    };
     socket.onmessage = ({ data }) => {
       if (!isCurrent()) return;
       failureCount = 0;

@@ -1,7 +1,7 @@
 /** Tells every server instance about each committed company transaction, by LISTEN and NOTIFY. */
 import { TABLE_NAMES, type TableName } from '@drying/protocol/tables';
 import type { FastifyBaseLogger } from 'fastify';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import pg from 'pg';
 import type { Database } from './schema';
 
@@ -18,11 +18,16 @@ export interface CompanyChange {
 
 type ChangeListener = (change: CompanyChange) => void;
 
+/** A SQL expression that queues the notification, which PostgreSQL delivers on commit. */
+export function createNotifyExpression(change: CompanyChange): RawBuilder<unknown> {
+  return sql`pg_notify(${CHANNEL}, ${JSON.stringify(change)})`;
+}
+
 export async function notifyCompanyChange(
   database: Database,
   change: CompanyChange,
 ): Promise<void> {
-  await sql`SELECT pg_notify(${CHANNEL}, ${JSON.stringify(change)})`.execute(database);
+  await sql`SELECT ${createNotifyExpression(change)}`.execute(database);
 }
 
 export class CompanyChangeFeed {

@@ -8,8 +8,9 @@ import { TABLE_NAMES, TABLES, type Row, type TableName } from '@drying/protocol/
 import { sql } from 'kysely';
 import type { Clock } from '../adapters/clock';
 import { HttpError } from '../http/http-error';
-import { notifyCompanyChange } from './company-changes';
+import { createNotifyExpression } from './company-changes';
 import { CompanyRepository, listColumns, matchIds } from './company-repository';
+import { PREPARED } from './dialect-pool';
 import {
   createVersion,
   getLaterTimestamp,
@@ -142,6 +143,7 @@ export class CompanyTransaction extends CompanyRepository {
     this.lastChangeNumber += changes.length;
 
     await sql`
+      ${PREPARED}
       INSERT INTO ${sql.table(table)} (company_id, change_number, ${listColumns(columns)})
       SELECT ${this.companyId}, ${changeNumberOffset}::bigint + ordinality, ${listColumns(columns)}
       FROM json_populate_recordset(NULL::${sql.table(table)}, ${rowsJson}) WITH ORDINALITY
@@ -150,18 +152,16 @@ export class CompanyTransaction extends CompanyRepository {
     this.recordChanges(table, changes);
   }
 
-  /** Stores the counter and queues the notification, which PostgreSQL delivers on commit. */
+  /** Stores the counter and queues the notification. */
   async publishChanges(): Promise<void> {
     if (this.changesByTable.size === 0) return;
-    await this.database
-      .updateTable('company_counters')
-      .set({ last_change_number: this.lastChangeNumber })
-      .where('company_id', '=', this.companyId)
-      .execute();
-    await notifyCompanyChange(this.database, {
-      companyId: this.companyId,
-      tables: TABLE_NAMES.filter((table) => this.changesByTable.has(table)),
-    });
+    const { companyId } = this;
+    const tables = TABLE_NAMES.filter((table) => this.changesByTable.has(table));
+    await sql`
+      ${PREPARED}
+      UPDATE company_counters SET last_change_number = ${this.lastChangeNumber}
+      WHERE company_id = ${companyId} RETURNING ${createNotifyExpression({ companyId, tables })}
+    `.execute(this.database);
   }
 
   private recordChanges<Name extends TableName>(table: Name, changes: RowChange<Name>[]): void {

@@ -1,5 +1,6 @@
 import { CompiledQuery, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { createDialectPool } from './dialect-pool';
 import type { Database } from './schema';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
@@ -46,7 +47,7 @@ export function connectDatabase(
 ): DatabaseConnection {
   const pool = createPool({ connectionString: databaseUrl, types: createTypeParsers() }, onError);
   const dialect = new PostgresDialect({
-    pool,
+    pool: createDialectPool(pool),
     async onCreateConnection(connection) {
       await connection.executeQuery(CompiledQuery.raw(SESSION_SETTINGS));
     },

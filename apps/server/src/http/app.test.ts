@@ -37,6 +37,22 @@ describe('errors', () => {
     );
   });
 
+  it('answers 503 with Retry-After when no database connection becomes free', async () => {
+    const { pool } = server.context;
+    const { connectionTimeoutMillis, max } = pool.options;
+    const clients = await Promise.all(Array.from({ length: max }, () => pool.connect()));
+    pool.options.connectionTimeoutMillis = 20;
+    onTestFinished(() => {
+      pool.options.connectionTimeoutMillis = connectionTimeoutMillis;
+      for (const client of clients) client.release();
+    });
+
+    const response = await admin.request('POST', '/sync', {});
+
+    expect(getFailure(response)).toBe('503 service_unavailable');
+    expect(response.headers.get('retry-after')).toBe('5');
+  });
+
   it('answers 500 without the cause, which goes to the log', async () => {
     await server.context.pool.query('ALTER TABLE sync_epoch RENAME TO renamed_epoch');
     onTestFinished(() =>

@@ -1,7 +1,9 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { DatabaseUnavailableError } from '../database/dialect-pool';
 import { HttpError } from './http-error';
 
 const DISK_FULL_CODES = ['ENOSPC', 'EDQUOT'];
+const UNAVAILABLE_RETRY_SECONDS = 5;
 
 function convertToHttpError(error: FastifyError, request: FastifyRequest): HttpError {
   if (error instanceof HttpError) return error;
@@ -21,6 +23,13 @@ function convertToHttpError(error: FastifyError, request: FastifyRequest): HttpE
   if (statusCode < 500 || error.code === 'ERR_STREAM_PREMATURE_CLOSE')
     return new HttpError('invalid_request', error.message);
   request.log.error({ err: error }, 'Request failed');
+  if (error instanceof DatabaseUnavailableError) {
+    return new HttpError(
+      'service_unavailable',
+      'the database is overloaded or does not answer; retry the request',
+      { 'retry-after': String(UNAVAILABLE_RETRY_SECONDS) },
+    );
+  }
   if (DISK_FULL_CODES.includes(error.code)) {
     return new HttpError('storage_full', 'MEDIA_DIRECTORY has no space left; retry later');
   }

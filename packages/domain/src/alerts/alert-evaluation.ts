@@ -9,7 +9,7 @@ export const RANGE_REPEAT_HOURS = 1;
 export const ACKNOWLEDGEMENT_SILENCE_HOURS = 12;
 
 /** These report a moment and not a state, so nothing is left to clear. */
-const MOMENTARY_TYPES: readonly AlertType[] = ['started', 'completed'];
+export const MOMENTARY_ALERT_TYPES: readonly AlertType[] = ['started', 'completed'];
 
 export interface PastAlert {
   id: string;
@@ -72,7 +72,7 @@ export function evaluateAlertRules(
       const unclearedAlerts = keyAlerts.filter(({ cleared_at }) => cleared_at === null);
       evaluation.clearedAlertIds.push(...unclearedAlerts.map(({ id }) => id));
     } else if (!isSuppressed(alert.type, keyAlerts, now)) {
-      const cleared_at = MOMENTARY_TYPES.includes(alert.type) ? now : null;
+      const cleared_at = MOMENTARY_ALERT_TYPES.includes(alert.type) ? now : null;
       evaluation.raisedAlerts.push({ ...alert, cleared_at });
     } else {
       const reopenedAlerts = keyAlerts.filter(

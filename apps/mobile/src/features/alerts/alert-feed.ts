@@ -2,6 +2,7 @@
  * Shows one local notification per alert. Polling and the WebSocket both continue from the stored
  * cursor, so an alert at or below it has been handled, whichever of them brought it.
  */
+import { MOMENTARY_ALERT_TYPES } from '@drying/domain/alerts/alert-evaluation';
 import { getHoursBetween } from '@drying/domain/time';
 import { LATEST_ALERT_CURSOR, type AlertPage, type DeliveredAlert } from '@drying/protocol/alerts';
 import pLimit from 'p-limit';
@@ -10,11 +11,12 @@ import { getAlertPage } from '../../api/monitoring-api';
 import { addListener } from '../../database/collections';
 import type { LocalNotification, Notifications } from '../../platform/notifications';
 import type { Session } from '../../session/session';
+import { isAlertActive } from './alert-lists';
 
 const CURSOR_KEY = 'alert_cursor';
 
-/** An older alert is listed, but is no longer news. */
-const MAX_NOTIFICATION_AGE_HOURS = 24;
+/** An older `started` or `completed` alert is only listed. */
+const MAX_MOMENTARY_AGE_HOURS = 24;
 
 type FeedServices = { notifications: Pick<Notifications, 'show'> };
 
@@ -25,6 +27,16 @@ export function createAlertNotification(alert: DeliveredAlert): LocalNotificatio
     body: alert.job_name === null ? alert.message : `${alert.job_name}: ${alert.message}`,
     data: { job_id: alert.job_id, alert_id: alert.id },
   };
+}
+
+/** A phone that was asleep also receives alerts that have ended, and a range alert's repeats. */
+function selectAlertsToNotify(alerts: DeliveredAlert[], now: string): DeliveredAlert[] {
+  const latestAlertsByKey = new Map(alerts.map((alert) => [alert.occurrence_key, alert]));
+  return [...latestAlertsByKey.values()].filter((alert) =>
+    MOMENTARY_ALERT_TYPES.includes(alert.type)
+      ? !alert.acknowledged && getHoursBetween(alert.created_at, now) <= MAX_MOMENTARY_AGE_HOURS
+      : isAlertActive(alert),
+  );
 }
 
 export class AlertFeed {
@@ -68,10 +80,7 @@ export class AlertFeed {
   }
 
   private async notify(alerts: DeliveredAlert[]): Promise<void> {
-    const now = this.session.clock.getTimestamp();
-    for (const alert of alerts) {
-      if (alert.acknowledged || getHoursBetween(alert.created_at, now) > MAX_NOTIFICATION_AGE_HOURS)
-        continue;
+    for (const alert of selectAlertsToNotify(alerts, this.session.clock.getTimestamp())) {
       // A notification that the system refuses must not hold up the ones after it.
       await this.services.notifications
         .show(createAlertNotification(alert))

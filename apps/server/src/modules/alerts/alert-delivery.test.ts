@@ -179,6 +179,18 @@ describe('an alert email', () => {
     expect(email.text).toContain('above the limit of 75 GPP');
   });
 
+  it("keeps a job's name with line breaks inside the subject", async () => {
+    await site.update('jobs', site.job.job_id, {
+      name: 'Peña\r\nBcc: other@example.com\r\n\r\nHouse',
+    });
+    await raiseAlert();
+    const email = await server.mailSink.waitForMessage(isAlertEmailTo(site.admin));
+    expect(email).toMatchObject({
+      to: [site.admin.email],
+      subject: expect.stringMatching(/· Peña +Bcc: other@example.com +House$/),
+    });
+  });
+
   it('covers all the alerts of an inventory import', async () => {
     const units = Array.from({ length: 60 }, () =>
       createUnitInsert(site.admin.company.id, { filter_hours: 300 }),

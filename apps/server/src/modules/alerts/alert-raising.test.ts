@@ -8,7 +8,7 @@ import {
   NORMAL_POINT,
   UNIT_SERIAL,
 } from '../../../../../test/support/gateway-site';
-import { saveRow } from '../../../../../test/support/job-operations';
+import { saveJob, saveRow } from '../../../../../test/support/job-operations';
 import { useTestServer } from '../../../../../test/support/use-test-server';
 import { TASK_HANDLERS } from '../../tasks/task-list';
 
@@ -122,6 +122,44 @@ describe('a range alert', () => {
     expect(await site.listAlerts('gpp')).toHaveLength(2);
   });
 
+  it('is not raised by a late reading that a newer one has replaced', async () => {
+    await postAfter(0, NORMAL_POINT);
+    await site.post({ taken_at: site.getTime(40), points: [HUMID_POINT] });
+    expect(await site.listAlerts('gpp')).toEqual([]);
+  });
+
+  it('is not cleared by a late reading that a newer one has replaced', async () => {
+    await postAfter(0, HUMID_POINT);
+    await site.post({ taken_at: site.getTime(40), points: [NORMAL_POINT] });
+    expect(await site.listAlerts('gpp')).toMatchObject([{ cleared_at: null }]);
+  });
+
+  it("is raised by a late reading that is its point's newest", async () => {
+    await postAfter(0, { ...NORMAL_POINT, point: 'outside' });
+    await site.post({ taken_at: site.getTime(40), points: [HUMID_POINT] });
+    expect(await site.listAlerts('gpp')).toHaveLength(1);
+  });
+
+  it("is cleared when the gateway's move to another job syncs", async () => {
+    await postAfter(0, HUMID_POINT);
+    const otherJob = await saveJob(site.admin);
+    await site.place(GATEWAY_SERIAL, 'gateway', { ...otherJob, placed_at: site.getTime(30) });
+    expect(await site.listAlerts('gpp')).toMatchObject([{ cleared_at: expect.any(String) }]);
+  });
+
+  it("is cleared when its chamber's tag is picked up", async () => {
+    const placementId = await site.place('TG-1', 'tag_sensor');
+    await postAfter(0, { ...HUMID_POINT, serial: 'TG-1' });
+    await site.update('placements', placementId, { removed_at: site.getTime() });
+    expect(await site.listAlerts('gpp')).toMatchObject([{ cleared_at: expect.any(String) }]);
+  });
+
+  it('stays open when a dehumidifier is picked up', async () => {
+    await postAfter(0, HUMID_POINT);
+    await site.update('placements', site.unitPlacementId, { removed_at: site.getTime() });
+    expect(await site.listAlerts('gpp')).toMatchObject([{ cleared_at: null }]);
+  });
+
   it('is cleared when the job closes', async () => {
     await postAfter(0, HUMID_POINT);
     await updateJob({ completed_at: site.getTime() });
@@ -168,6 +206,39 @@ describe('the off alert', () => {
   it('is raised for an outage that began in a backlog and continues', async () => {
     await postUnit({ power: true }, 360);
     await postUnit({ power: false }, 300);
+    await postUnit({ power: false });
+    expect(await listTitles('off')).toEqual(['DH-2231 turned off']);
+  });
+
+  it("is raised on the new job when the unit's move syncs after its breaker tripped", async () => {
+    await tripBreaker();
+    const otherJob = await saveJob(site.admin);
+    await site.place(UNIT_SERIAL, 'dehumidifier', { ...otherJob, placed_at: site.getTime(30) });
+    await postUnit({ power: false });
+    expect(await site.listAlerts('off')).toMatchObject([
+      { job_id: site.job.job_id, cleared_at: expect.any(String) },
+      { job_id: otherJob.job_id, cleared_at: null },
+    ]);
+  });
+
+  it('is raised for a unit that ran again after a switch-off that synced late', async () => {
+    await postUnit({ power: true }, 10);
+    await savePowerEvent(false, 'app', 60);
+    await postUnit({ power: true }, 5);
+    await postUnit({ power: false });
+    expect(await listTitles('off')).toEqual(['DH-2231 turned off']);
+  });
+
+  it('is not raised by a late Bluetooth report of a unit that has run since', async () => {
+    await postUnit({ power: true });
+    await savePowerEvent(false, 'ble', 300);
+    expect(await listTitles('off')).toEqual([]);
+  });
+
+  it("is raised after the gateway's clock was set back", async () => {
+    await postUnit({ power: false }, -50);
+    await postUnit({ power: true }, -51);
+    server.clock.advance({ minutes: 5 });
     await postUnit({ power: false });
     expect(await listTitles('off')).toEqual(['DH-2231 turned off']);
   });

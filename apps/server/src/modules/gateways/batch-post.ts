@@ -9,7 +9,12 @@ import {
 } from '@drying/protocol/ingest';
 import type { z } from 'zod';
 import { HttpError } from '../../http/http-error';
-import { MAX_CLOCK_LEAD_HOURS, type GatewayPost, type Measurement } from './gateway-post';
+import {
+  EARLIEST_PLAUSIBLE_TIME,
+  MAX_CLOCK_LEAD_HOURS,
+  type GatewayPost,
+  type Measurement,
+} from './gateway-post';
 
 type Entry = [path: string, item: unknown];
 
@@ -17,14 +22,24 @@ function listEntries(name: string, items: unknown[] | null | undefined): Entry[]
   return (items ?? []).map((item, index) => [`${name}.${index}`, item]);
 }
 
-export function convertBatchPost(body: IngestRequest, now: string): GatewayPost {
-  const { serial, taken_at, lat, lng } = body;
-  if (getHoursBetween(now, taken_at) > MAX_CLOCK_LEAD_HOURS) {
+function requirePlausibleTime(takenAt: string, now: string): void {
+  if (getHoursBetween(now, takenAt) > MAX_CLOCK_LEAD_HOURS) {
     throw new HttpError(
       'invalid_request',
-      `taken_at must be at most ${MAX_CLOCK_LEAD_HOURS} hour after the server's time, ${now}; received ${taken_at}`,
+      `taken_at must be at most ${MAX_CLOCK_LEAD_HOURS} hour after the server's time, ${now}; received ${takenAt}`,
     );
   }
+  if (takenAt < EARLIEST_PLAUSIBLE_TIME) {
+    throw new HttpError(
+      'invalid_request',
+      `taken_at must be ${EARLIEST_PLAUSIBLE_TIME} or later, received ${takenAt}; set the gateway's clock`,
+    );
+  }
+}
+
+export function convertBatchPost(body: IngestRequest, now: string): GatewayPost {
+  const { serial, taken_at, lat, lng } = body;
+  requirePlausibleTime(taken_at, now);
   const gateway = { serial, taken_at, lat, lng };
   const post: GatewayPost = { kind: 'batch', gateway, samples: [], units: [], errors: [] };
   const pathsByKey = new Map<string, string>();

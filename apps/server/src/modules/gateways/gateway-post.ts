@@ -35,3 +35,6 @@ export interface GatewayPost {
 
 /** How far a gateway's clock may run ahead of the server's. */
 export const MAX_CLOCK_LEAD_HOURS = 1;
+
+/** A clock that was never set counts from 1970 or 2000. */
+export const EARLIEST_PLAUSIBLE_TIME = '2020-01-01T00:00:00.000Z';

@@ -1,11 +1,11 @@
 /** Writes the readings of attributed samples. Each local day's attach to one remote visit. */
 import { randomUUID } from 'node:crypto';
-import type { AlertJob } from '@drying/domain/alerts/alert-conditions';
 import { calculateDewPoint, calculateGpp } from '@drying/domain/psychrometrics';
 import { getLocalDate, getLocalDay, type LocalDay } from '@drying/domain/time';
 import { sql } from 'kysely';
 import { matchIds } from '../../database/company-repository';
 import type { CompanyTransaction, RowValues } from '../../database/company-transaction';
+import type { SiteJob } from '../alerts/site-repository';
 import type { AttributedSample } from './sample-attribution';
 
 type RemoteDay = LocalDay & { jobId: string; visitId: string };
@@ -13,9 +13,13 @@ type RemoteDay = LocalDay & { jobId: string; visitId: string };
 /** Zone conversions are slow, and nearly every post falls on the same day as the one before. */
 const lastDaysByTimeZone = new Map<string, LocalDay>();
 
+function isInDay(timestamp: string, { start, end }: LocalDay): boolean {
+  return start <= timestamp && timestamp < end;
+}
+
 function getDayOf(timestamp: string, timeZone: string): LocalDay {
   const lastDay = lastDaysByTimeZone.get(timeZone);
-  if (lastDay && lastDay.start <= timestamp && timestamp < lastDay.end) return lastDay;
+  if (lastDay && isInDay(timestamp, lastDay)) return lastDay;
   const day = getLocalDay(getLocalDate(timestamp, timeZone), timeZone);
   lastDaysByTimeZone.set(timeZone, day);
   return day;
@@ -23,10 +27,14 @@ function getDayOf(timestamp: string, timeZone: string): LocalDay {
 
 async function findOrCreateRemoteDay(
   transaction: CompanyTransaction,
-  job: AlertJob,
+  job: SiteJob,
   takenAt: string,
 ): Promise<RemoteDay> {
   const day = getDayOf(takenAt, job.time_zone);
+  const latestVisit = job.latestRemoteVisit;
+  if (latestVisit && isInDay(latestVisit.visited_at, day)) {
+    return { ...day, jobId: job.id, visitId: latestVisit.id };
+  }
   const [visit] = await transaction.findRows(
     'visits',
     sql`job_id = ${job.id} AND remote AND visited_at >= ${day.start} AND visited_at < ${day.end}`,
@@ -52,9 +60,7 @@ export async function insertGatewayReadings(
     const { reading_id: id, taken_at, serial } = sample;
     if (target === null || id === null) continue;
     const { job } = target.site;
-    let day = days.findLast(
-      ({ jobId, start, end }) => jobId === job.id && start <= taken_at && taken_at < end,
-    );
+    let day = days.findLast((known) => known.jobId === job.id && isInDay(taken_at, known));
     if (!day) {
       day = await findOrCreateRemoteDay(transaction, job, taken_at);
       days.push(day);

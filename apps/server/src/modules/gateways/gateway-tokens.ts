@@ -3,6 +3,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import { INGEST_BURST_POST_COUNT, INGEST_POSTS_PER_MINUTE } from '@drying/protocol/ingest';
 import { sql } from 'kysely';
 import type { ServerContext } from '../../context';
+import { PREPARED } from '../../database/dialect-pool';
 import { HttpError } from '../../http/http-error';
 import { runMemberTransaction, type Member } from '../accounts/authentication';
 
@@ -57,6 +58,7 @@ export async function authenticateGateway(
 ): Promise<Gateway> {
   const now = clock.now().toISOString();
   const { rows } = await sql<Gateway & { isAdmitted: boolean }>`
+    ${PREPARED}
     WITH gateway AS (
       SELECT t.company_id, e.id, e.serial FROM gateway_tokens t
       JOIN equipment e ON e.company_id = t.company_id AND e.id = t.gateway_id

@@ -19,9 +19,17 @@ import { updateJobSummaries } from '../jobs/job-summaries';
 import type { GatewayPost, PostedSample, UnitReport } from './gateway-post';
 import { insertGatewayReadings } from './gateway-readings';
 import { attributeSample, findSiteAt, type AttributedSample } from './sample-attribution';
-import { insertSamples, selectDueSamples, type Sample } from './sample-repository';
+import {
+  findSupersededSampleIds,
+  insertSamples,
+  selectDueSamples,
+  type Sample,
+} from './sample-repository';
 import { restartSilenceTimers } from './sighting-repository';
 import { applyUnitReports, type ReportedUnit } from './unit-reports';
+
+/** A sample this recent counts as its sensor's latest, which saves most posts a query. */
+const CURRENT_SAMPLE_AGE_MS = 60_000;
 
 /** The inventory units that a post names, and their placements. */
 interface PostScope {
@@ -62,6 +70,21 @@ function checkSampleRanges({ sample, target }: AttributedSample, now: string): A
   return checkAir({ job: site.job, chamber, point, values, takenAt: sample.taken_at }, now);
 }
 
+/** A sample that arrives after a later one no longer describes the air. */
+async function checkLatestSamples(
+  transaction: CompanyTransaction,
+  samples: AttributedSample[],
+): Promise<AlertCondition[]> {
+  const { now } = transaction;
+  const lateSamples = samples
+    .map(({ sample }) => sample)
+    .filter(({ taken_at }) => Date.parse(now) - Date.parse(taken_at) > CURRENT_SAMPLE_AGE_MS);
+  const supersededIds = await findSupersededSampleIds(transaction, lateSamples);
+  return samples
+    .filter(({ sample }) => !supersededIds.has(sample.id))
+    .flatMap((sample) => checkSampleRanges(sample, now));
+}
+
 async function applySamples(
   transaction: CompanyTransaction,
   post: GatewayPost,
@@ -87,7 +110,7 @@ async function applySamples(
     stored_count: newSamples.length,
     unplaced_count: newSamples.filter(({ target }) => target === null).length,
     repeated_count: samples.length - newSamples.length,
-    conditions: checkedSamples.flatMap((sample) => checkSampleRanges(sample, transaction.now)),
+    conditions: await checkLatestSamples(transaction, checkedSamples),
   };
 }
 
@@ -140,11 +163,16 @@ export function ingestPost(
 ): Promise<IngestResponse> {
   return runCompanyTransaction(context, companyId, async (transaction) => {
     const scope = await loadScope(transaction, post);
-    const { conditions, ...counts } = await applySamples(transaction, post, scope);
+    const { conditions: airConditions, ...counts } = await applySamples(transaction, post, scope);
     const unitConditions = await applyReports(transaction, post, scope);
     await updateJobSummaries(transaction);
     await applyChangeAlerts(transaction);
-    await applyAlertConditions(transaction, [...conditions, ...unitConditions]);
+    const conditions = [...airConditions, ...unitConditions];
+    // Most posts have nothing to raise and nothing to clear.
+    const canChangeAlerts =
+      conditions.some(({ state }) => state === 'active') ||
+      scope.sites.some(({ job }) => job.hasOpenAlerts);
+    if (canChangeAlerts) await applyAlertConditions(transaction, conditions);
     return { ...counts, errors: [...post.errors, ...listUnknownUnits(post, scope)] };
   });
 }

@@ -148,6 +148,17 @@ describe('POST /ingest', () => {
     ]);
   });
 
+  it('attaches the 25 hours of the day that daylight saving ends to one visit', async () => {
+    server.clock.set('2026-11-02T07:00:00.000Z');
+    // 12:10 AM, 11:50 PM and the next 12:10 AM in Chicago.
+    const times = ['2026-11-01T05:10:00Z', '2026-11-02T05:50:00Z', '2026-11-02T06:10:00Z'];
+    for (const taken_at of times) await site.post({ taken_at, points: [NORMAL_POINT] });
+    expect(await site.listRows('visits')).toMatchObject([
+      { visited_at: '2026-11-01T05:10:00.000Z' },
+      { visited_at: '2026-11-02T06:10:00.000Z' },
+    ]);
+  });
+
   it('stores nothing twice for a repeated post', async () => {
     await site.post({ taken_at: site.getTime(1), unit: { serial: UNIT_SERIAL, power: true } });
     const values = {
@@ -193,6 +204,7 @@ describe('POST /ingest', () => {
   it.each([
     [{ taken_at: '2026-10-07 14:00' }, 400, 'taken_at must be an ISO 8601 timestamp'],
     [{ taken_at: '2026-10-08T20:00:00Z' }, 400, 'taken_at must be at most 1 hour after'],
+    [{ taken_at: '1970-01-01T00:05:00Z' }, 400, "set the gateway's clock"],
     [{ points: Array(201).fill(null) }, 400, 'points must hold at most 200 items'],
     [{ padding: 'x'.repeat(256 * 1024) }, 413, 'at most 262144 bytes'],
   ])('refuses a body past a limit, case %#', async (values, expectedStatus, expectedMessage) => {

@@ -4,10 +4,7 @@ import { latitudeSchema, longitudeSchema } from '@drying/protocol/fields';
 import { ruuviTagSchema, type RuuviRequest } from '@drying/protocol/ingest';
 import { decodeRuuviAdvertisement } from '@drying/protocol/ruuvi';
 import { z } from 'zod';
-import { MAX_CLOCK_LEAD_HOURS, type GatewayPost } from './gateway-post';
-
-/** A gateway whose clock was never set counts from 1970. */
-const EARLIEST_PLAUSIBLE_TIME_MS = Date.UTC(2020, 0, 1);
+import { EARLIEST_PLAUSIBLE_TIME, MAX_CLOCK_LEAD_HOURS, type GatewayPost } from './gateway-post';
 
 const coordinatesSchema = z.tuple([latitudeSchema, longitudeSchema]);
 
@@ -16,7 +13,7 @@ function convertUnixSeconds(seconds: number | undefined, now: string): string | 
   if (seconds === undefined) return null;
   const timeMs = seconds * 1000;
   const latestTimeMs = Date.parse(now) + MAX_CLOCK_LEAD_HOURS * MS_PER_HOUR;
-  const isPlausible = timeMs >= EARLIEST_PLAUSIBLE_TIME_MS && timeMs <= latestTimeMs;
+  const isPlausible = timeMs >= Date.parse(EARLIEST_PLAUSIBLE_TIME) && timeMs <= latestTimeMs;
   return isPlausible ? new Date(timeMs).toISOString() : null;
 }
 

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { ServerContext } from '../../context';
 import { matchIds, type CompanyRepository } from '../../database/company-repository';
 import type { CompanyTransaction } from '../../database/company-transaction';
+import { PREPARED } from '../../database/dialect-pool';
 import type { PostedSample } from './gateway-post';
 
 const RETENTION_DAYS = 30;
@@ -32,6 +33,7 @@ export async function insertSamples(
   if (samples.length === 0) return new Set();
   const rows = samples.map((sample) => ({ ...sample, company_id: companyId, received_at: now }));
   const result = await sql<{ id: string }>`
+    ${PREPARED}
     INSERT INTO gateway_samples
     SELECT * FROM json_populate_recordset(NULL::gateway_samples, ${JSON.stringify(rows)})
     ON CONFLICT DO NOTHING RETURNING id
@@ -55,6 +57,24 @@ export async function selectDueSamples(
   `.execute(database);
   const dueIds = new Set(rows.map(({ id }) => id));
   return samples.filter(({ id }) => dueIds.has(id));
+}
+
+/** The ids of those `samples` whose unit has a later stored sample for the same point. */
+export async function findSupersededSampleIds(
+  { database, companyId }: CompanyRepository,
+  samples: Sample[],
+): Promise<Set<string>> {
+  if (samples.length === 0) return new Set();
+  // `received_at` bounds the time of a sample from a clock that ran ahead.
+  const { rows } = await sql<{ id: string }>`
+    SELECT n.id FROM json_populate_recordset(NULL::gateway_samples, ${JSON.stringify(samples)}) n
+    WHERE EXISTS (
+      SELECT FROM gateway_samples s
+      WHERE s.company_id = ${companyId} AND s.equipment_id = n.equipment_id
+        AND s.taken_at > n.taken_at AND s.received_at > n.taken_at
+        AND s.measurement -> 'point' = n.measurement -> 'point')
+  `.execute(database);
+  return new Set(rows.map(({ id }) => id));
 }
 
 /** The samples that the placements accounted for before they changed, or that they cover now. */

@@ -1,36 +1,35 @@
 /** When a gateway last reported each placed unit, and where the unit first was on its job. */
+import type { Coordinates } from '@drying/domain/distance';
 import { sql } from 'kysely';
-import { matchIds } from '../../database/company-repository';
 import type { CompanyTransaction } from '../../database/company-transaction';
+import { PREPARED } from '../../database/dialect-pool';
+import type { Site } from '../alerts/site-repository';
 
-export interface Sighting {
-  job_id: string;
-  equipment_id: string;
-  first_lat: number | null;
-  first_lng: number | null;
-}
-
-export type StoredSighting = Sighting & { gateway_id: string; seen_at: string };
-
-/** Returns the stored sightings, which keep the first position that they were given. */
+/** A sighting keeps the first position that it was given. */
 export async function recordSightings(
   { database, companyId, now }: CompanyTransaction,
   gatewayId: string,
-  sightings: Sighting[],
-): Promise<Sighting[]> {
-  if (sightings.length === 0) return [];
-  const common = { company_id: companyId, gateway_id: gatewayId, seen_at: now };
-  const rowsJson = JSON.stringify(sightings.map((sighting) => ({ ...sighting, ...common })));
-  const { rows } = await sql<Sighting>`
+  units: { site: Site; position: Coordinates | null }[],
+): Promise<void> {
+  if (units.length === 0) return;
+  const rows = units.map(({ site, position }) => ({
+    company_id: companyId,
+    job_id: site.job.id,
+    equipment_id: site.unit.id,
+    gateway_id: gatewayId,
+    seen_at: now,
+    first_lat: position?.lat,
+    first_lng: position?.lng,
+  }));
+  await sql`
+    ${PREPARED}
     INSERT INTO gateway_sightings AS s
-    SELECT * FROM json_populate_recordset(NULL::gateway_sightings, ${rowsJson})
+    SELECT * FROM json_populate_recordset(NULL::gateway_sightings, ${JSON.stringify(rows)})
     ON CONFLICT (company_id, job_id, equipment_id) DO UPDATE SET
       gateway_id = excluded.gateway_id, seen_at = excluded.seen_at,
       first_lat = coalesce(s.first_lat, excluded.first_lat),
       first_lng = coalesce(s.first_lng, excluded.first_lng)
-    RETURNING job_id, equipment_id, first_lat, first_lng
   `.execute(database);
-  return rows;
 }
 
 /** After an outage of the gateway, its units get the whole silence limit to be heard again. */
@@ -42,15 +41,4 @@ export async function restartSilenceTimers(
     UPDATE gateway_sightings SET seen_at = ${now}
     WHERE company_id = ${companyId} AND gateway_id = ${gatewayId}
   `.execute(database);
-}
-
-export async function findSightings(
-  { database, companyId }: CompanyTransaction,
-  jobIds: string[],
-): Promise<StoredSighting[]> {
-  const { rows } = await sql<StoredSighting>`
-    SELECT job_id, equipment_id, gateway_id, seen_at, first_lat, first_lng FROM gateway_sightings
-    WHERE company_id = ${companyId} AND ${matchIds('job_id', jobIds)}
-  `.execute(database);
-  return rows;
 }

@@ -13,7 +13,6 @@ import { matchIds } from '../../database/company-repository';
 import { runCompanyTransaction, type CompanyTransaction } from '../../database/company-transaction';
 import { applyAlertConditions } from '../alerts/alert-service';
 import { findOpenSites } from '../alerts/site-repository';
-import { findSightings } from './sighting-repository';
 
 /** The jobs with a placed gateway on which it, or a unit that it reported, is overdue. */
 async function findCandidates({
@@ -50,13 +49,13 @@ async function checkJobs(
     return checkGatewaySilence(site, getLatest([lastSeenAt, site.placed_at]) ?? lastSeenAt, now);
   });
 
-  const unitConditions = (await findSightings(transaction, jobIds)).flatMap((sighting) => {
-    const site = sitesByUnitId.get(sighting.equipment_id);
-    const unit = unitsById.get(sighting.equipment_id);
+  const unitConditions = sites.flatMap((site) => {
+    const { sighting } = site;
+    const unit = unitsById.get(site.unit.id);
+    if (!sighting || !unit || unit.type === 'gateway') return [];
     const gatewaySeenAt = unitsById.get(sighting.gateway_id)?.last_seen;
     const gatewayJobId = sitesByUnitId.get(sighting.gateway_id)?.job.id;
-    if (!site || !unit || !gatewaySeenAt || unit.type === 'gateway') return [];
-    if (site.job.id !== sighting.job_id || gatewayJobId !== sighting.job_id) return [];
+    if (!gatewaySeenAt || gatewayJobId !== site.job.id) return [];
     // A phone's Bluetooth contact, or a move within the job, also shows that the unit was running.
     const seenAt = getLatest([sighting.seen_at, unit.last_seen, site.placed_at]) ?? now;
     return checkUnitSilence(site, { power: unit.power, seenAt, gatewaySeenAt }, now);

@@ -3,16 +3,19 @@ import { randomUUID } from 'node:crypto';
 import { isReportStale, type AlertCondition } from '@drying/domain/alerts/alert-conditions';
 import { checkPosition, checkReporting } from '@drying/domain/alerts/unit-conditions';
 import type { Coordinates } from '@drying/domain/distance';
-import { getEarliest } from '@drying/domain/time';
 import type { Row } from '@drying/protocol/tables';
-import { applyServerValues, type CompanyTransaction } from '../../database/company-transaction';
+import {
+  applyServerValues,
+  type CompanyTransaction,
+  type RowValues,
+} from '../../database/company-transaction';
 import type { StoredRow } from '../../database/schema';
 import { checkSitePower } from '../alerts/power-conditions';
 import type { Site } from '../alerts/site-repository';
 import type { UnitReport } from './gateway-post';
 import { recordSightings } from './sighting-repository';
 
-/** Every phone pulls a changed unit, so a report with no other news is stored this seldom. */
+/** Every phone pulls a changed unit, so a report that changes nothing else is stored this seldom. */
 const LAST_SEEN_RESOLUTION_MS = 60_000;
 
 export interface ReportedUnit {
@@ -23,6 +26,20 @@ export interface ReportedUnit {
 }
 
 type UnitValues = Partial<Row<'equipment'>>;
+
+interface PlacedReport extends ReportedUnit {
+  site: Site;
+  position: Coordinates | null;
+}
+
+function isSeenTimeOutdated(storedAt: string | null, seenAt: string): boolean {
+  return storedAt === null || Date.parse(seenAt) - Date.parse(storedAt) >= LAST_SEEN_RESOLUTION_MS;
+}
+
+/** A gateway's clock may run ahead of the server's. */
+function getReportTime({ taken_at }: UnitReport, now: string): string {
+  return taken_at < now ? taken_at : now;
+}
 
 function getPosition({ lat, lng }: UnitReport): Coordinates | null {
   // A receiver without a fix reports 0, 0.
@@ -48,11 +65,8 @@ function getNewValues(
   const entries = Object.entries(state).filter(
     ([, value]) => value !== undefined && value !== null,
   );
-  const hasNews =
-    entries.some(([field, value]) => unit[field as keyof UnitValues] !== value) ||
-    unit.last_seen === null ||
-    Date.parse(seenAt) - Date.parse(unit.last_seen) >= LAST_SEEN_RESOLUTION_MS;
-  if (!hasNews) return null;
+  const hasChanged = entries.some(([field, value]) => unit[field as keyof UnitValues] !== value);
+  if (!hasChanged && !isSeenTimeOutdated(unit.last_seen, seenAt)) return null;
   return {
     ...Object.fromEntries(entries),
     last_seen: seenAt,
@@ -60,25 +74,50 @@ function getNewValues(
   };
 }
 
+/**
+ * The power state that the job's record gives the unit at `timestamp`. It differs from `unit.power`
+ * when the placement, or a phone's power event, synced after the gateway's reports.
+ */
+function getRecordedPower(
+  unit: StoredRow<'equipment'>,
+  { latestPowerEvent: event, placed_at }: Site,
+  timestamp: string,
+): boolean | null {
+  if (event) return event.occurred_at <= timestamp ? event.power : unit.power;
+  const hasRunSincePlacement = unit.last_running_at !== null && unit.last_running_at >= placed_at;
+  return hasRunSincePlacement ? true : unit.power;
+}
+
 async function insertPowerEvents(
   transaction: CompanyTransaction,
   units: ReportedUnit[],
 ): Promise<void> {
-  const events = units.flatMap(({ unit, report: { power, taken_at }, site }) =>
-    site && typeof power === 'boolean' && unit.power === !power
-      ? [
-          {
-            id: randomUUID(),
-            job_id: site.job.id,
-            equipment_id: unit.id,
-            power,
-            source: 'gateway' as const,
-            occurred_at: taken_at,
-          },
-        ]
-      : [],
-  );
+  const events = units.flatMap(({ unit, report, site }): RowValues<'power_events'>[] => {
+    const { power } = report;
+    const occurred_at = getReportTime(report, transaction.now);
+    if (!site || typeof power !== 'boolean') return [];
+    if (getRecordedPower(unit, site, occurred_at) !== !power) return [];
+    const ids = { id: randomUUID(), job_id: site.job.id, equipment_id: unit.id };
+    return [{ ...ids, power, source: 'gateway', occurred_at }];
+  });
   await transaction.insert('power_events', events);
+}
+
+function getFirstPosition({ sighting }: Site): Coordinates | null {
+  if (!sighting || sighting.first_lat === null || sighting.first_lng === null) return null;
+  return { lat: sighting.first_lat, lng: sighting.first_lng };
+}
+
+function isSightingOutdated(
+  { site, position }: PlacedReport,
+  gatewayId: string,
+  now: string,
+): boolean {
+  return (
+    site.sighting?.gateway_id !== gatewayId ||
+    isSeenTimeOutdated(site.sighting.seen_at, now) ||
+    (position !== null && getFirstPosition(site) === null)
+  );
 }
 
 async function checkPlacedUnits(
@@ -86,32 +125,25 @@ async function checkPlacedUnits(
   gatewayId: string,
   units: ReportedUnit[],
 ): Promise<AlertCondition[]> {
-  const placedUnits = units.flatMap(({ unit, report, site }) =>
+  const { now } = transaction;
+  const placedReports = units.flatMap(({ unit, report, site }): PlacedReport[] =>
     site?.effective_removed_at === null
       ? [{ unit, report, site, position: getPosition(report) }]
       : [],
   );
-  const sightings = await recordSightings(
+  await recordSightings(
     transaction,
     gatewayId,
-    placedUnits.map(({ unit, site, position }) => ({
-      job_id: site.job.id,
-      equipment_id: unit.id,
-      first_lat: position && position.lat,
-      first_lng: position && position.lng,
-    })),
+    placedReports.filter((placedReport) => isSightingOutdated(placedReport, gatewayId, now)),
   );
 
   const conditions: AlertCondition[] = [];
-  for (const { unit, report, site, position } of placedUnits) {
-    if (isReportStale(report.taken_at, transaction.now)) continue;
+  for (const { unit, report, site, position } of placedReports) {
+    if (isReportStale(report.taken_at, now)) continue;
     const isOff = (report.power ?? unit.power) === false;
     conditions.push(...(isOff ? await checkSitePower(transaction, site) : checkReporting(site)));
-    const sighting = sightings.find(({ equipment_id }) => equipment_id === unit.id);
-    const { first_lat: lat = null, first_lng: lng = null } = sighting ?? {};
-    if (position && lat !== null && lng !== null) {
-      conditions.push(...checkPosition(site, { lat, lng }, position));
-    }
+    const firstPosition = getFirstPosition(site);
+    if (position && firstPosition) conditions.push(...checkPosition(site, firstPosition, position));
   }
   return conditions;
 }
@@ -132,7 +164,7 @@ export async function applyUnitReports(
   const changes = units.flatMap((reportedUnit) => {
     const { unit, report } = reportedUnit;
     // A post proves that the gateway is online now, however old its readings are.
-    const seenAt = reportedUnit === gateway ? now : (getEarliest([report.taken_at, now]) ?? now);
+    const seenAt = reportedUnit === gateway ? now : getReportTime(report, now);
     const values = getNewValues(reportedUnit, gatewayPosition, seenAt);
     return values
       ? [{ previous: unit, current: applyServerValues('equipment', unit, values, now) }]
