@@ -64,12 +64,20 @@ export function LabelsScreen(): ReactElement {
 
   const header = (
     <Column gap="md" style={styles.header}>
-      <LabelPreview unit={previewedUnit} format={format} />
-      <SegmentedControl label="Label size" options={SIZE_OPTIONS} value={size} onChange={setSize} />
-      <Text variant="caption" color="muted" align="center">
-        {`${sheetSize} to a sheet: Avery ${paperNumber}, or waterproof ${waterproofNumber}.\nPrint at actual size (100 %).`}
-      </Text>
-      <SearchField label="Search units" value={search} onChange={setSearch} />
+      {search === '' && (
+        <>
+          <LabelPreview unit={previewedUnit} format={format} />
+          <SegmentedControl
+            label="Label size"
+            options={SIZE_OPTIONS}
+            value={size}
+            onChange={setSize}
+          />
+          <Text variant="caption" color="muted" align="center">
+            {`${sheetSize} to a sheet: Avery ${paperNumber}, or waterproof ${waterproofNumber}.\nPrint at actual size (100 %).`}
+          </Text>
+        </>
+      )}
       <SectionHeader
         title={`${formatNumber(labelCount)} of ${formatNumber(units.length)} selected · ${formatCount(Math.ceil(labelCount / sheetSize), 'sheet')}`}
         action={
@@ -87,6 +95,10 @@ export function LabelsScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title={TITLE} />
+      <Column style={styles.search}>
+        {' '}
+        <SearchField label="Search units" value={search} onChange={setSearch} />
+      </Column>
       <FlashList
         data={shownUnits}
         keyExtractor={({ id }) => id}
@@ -128,4 +140,7 @@ export function LabelsScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingBottom: SPACING.sm } });
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  header: { paddingBottom: SPACING.sm },
+});
