@@ -68,6 +68,7 @@ export const WORK_ACTION_LABELS: Record<WorkAction, string> = {
   missed_day: 'Missed day',
   extra_equipment: 'Extra equipment',
   low_depression: 'Low grain depression',
+  missing_outlet_reading: 'No outlet reading',
   other: 'Other work',
 };
 

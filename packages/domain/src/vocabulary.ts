@@ -68,6 +68,7 @@ export const WORK_ACTIONS = [
   'missed_day',
   'extra_equipment',
   'low_depression',
+  'missing_outlet_reading',
   'other',
 ] as const;
 export type WorkAction = (typeof WORK_ACTIONS)[number];

@@ -13,6 +13,7 @@ export const EXPLANATION_ACTIONS = [
   'missed_day',
   'extra_equipment',
   'low_depression',
+  'missing_outlet_reading',
 ] as const satisfies WorkAction[];
 export type ExplanationAction = (typeof EXPLANATION_ACTIONS)[number];
 export type TaskAction = Exclude<WorkAction, ExplanationAction>;

@@ -341,13 +341,46 @@ describe("a dehumidifier's outlet", () => {
     return records;
   }
 
-  it('is raised without any reading', () => {
+  function createJobWithoutOutletReadings() {
     const records = createCleanJob();
     records.readings = records.readings.filter(({ point }) => point !== 'outlet');
+    return records;
+  }
 
-    expect(listTitles(records, 'missing_outlet_reading')).toEqual([
+  it('is raised without any reading', () => {
+    expect(listTitles(createJobWithoutOutletReadings(), 'missing_outlet_reading')).toEqual([
       'DH-2231 has no outlet reading',
     ]);
+  });
+
+  it('asks for a reading while the unit is on site', () => {
+    const records = createJobWithoutOutletReadings();
+    records.job.completed_at = null;
+    for (const placement of records.placements) placement.removed_at = null;
+
+    expect(listFindings(records, 'missing_outlet_reading')).toMatchObject([
+      { remedy: { type: 'take_readings' } },
+    ]);
+  });
+
+  it('asks for a reason after pickup', () => {
+    expect(listFindings(createJobWithoutOutletReadings(), 'missing_outlet_reading')).toMatchObject([
+      { remedy: { type: 'explain', action: 'missing_outlet_reading', date: '2026-10-05' } },
+    ]);
+  });
+
+  it('is not raised for a missing reading with a reason', () => {
+    const records = createJobWithoutOutletReadings();
+    addExplanation(records, 'missing_outlet_reading', '2026-10-05');
+
+    expect(listFindings(records, 'missing_outlet_reading')).toEqual([]);
+  });
+
+  it("is raised despite a reason from before the unit's placement", () => {
+    const records = createJobWithoutOutletReadings();
+    addExplanation(records, 'missing_outlet_reading', '2026-10-04');
+
+    expect(listFindings(records, 'missing_outlet_reading')).toHaveLength(1);
   });
 
   it('is not raised with one reading', () => {

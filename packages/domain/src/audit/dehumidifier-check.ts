@@ -2,6 +2,7 @@
 import { isLowGrainDepression } from '../air-findings';
 import { type CurrentAirReading, findGrainDepression } from '../air-readings';
 import { groupBy } from '../collections';
+import { listOccupiedDates } from '../equipment-days';
 import { formatGpp } from '../formatting';
 import { getUnitKey } from '../placements';
 import { roundTo } from '../numbers';
@@ -22,6 +23,8 @@ interface DailyDepression {
 interface Dehumidifier {
   scope: ChamberContext;
   name: string;
+  /** Its placements in this chamber. */
+  placements: BilledPlacement[];
   hasOutletReading: boolean;
   depressions: DailyDepression[];
 }
@@ -63,24 +66,41 @@ function listDehumidifiers(context: AuditContext, scope: ChamberContext): Dehumi
     return {
       scope,
       name: context.getUnitName(first),
+      placements,
       hasOutletReading: outletReadings.length > 0,
       depressions: listDailyDepressions(context, scope, outletReadings),
     };
   });
 }
 
-function findProblems(context: AuditContext, unit: Dehumidifier): AuditFinding[] {
+/** An explanation counts on any day that the unit stood in the chamber. */
+function findMissingOutletReading(context: AuditContext, unit: Dehumidifier): AuditFinding[] {
   const { chamber, listExplainedDates } = unit.scope;
-  if (!unit.hasOutletReading) {
-    return [
-      {
-        type: 'missing_outlet_reading',
-        title: `${unit.name} has no outlet reading`,
-        detail: `${chamber.name} · nothing shows it working`,
-        remedy: { type: 'take_readings', chamberId: chamber.id },
-      },
-    ];
-  }
+  const dates = unit.placements.flatMap(({ placed_at, end }) =>
+    listOccupiedDates(placed_at, end, context.resolveDate),
+  );
+  const isExplained = listExplainedDates('missing_outlet_reading').some((date) =>
+    dates.includes(date),
+  );
+  const [date] = dates;
+  if (unit.hasOutletReading || isExplained || date === undefined) return [];
+  const isOnSite = unit.placements.some(
+    ({ effective_removed_at }) => effective_removed_at === null,
+  );
+  return [
+    {
+      type: 'missing_outlet_reading',
+      title: `${unit.name} has no outlet reading`,
+      detail: `${chamber.name} · nothing shows it working`,
+      remedy: isOnSite
+        ? { type: 'take_readings', chamberId: chamber.id }
+        : { type: 'explain', action: 'missing_outlet_reading', chamberId: chamber.id, date },
+    },
+  ];
+}
+
+function findLowDepression(context: AuditContext, unit: Dehumidifier): AuditFinding[] {
+  const { chamber, listExplainedDates } = unit.scope;
   const explainedDates = listExplainedDates('low_depression');
   const lowDays = unit.depressions.filter(
     ({ date, isLow }) => isLow && !explainedDates.includes(date),
@@ -107,7 +127,10 @@ export function checkDehumidifiers(context: AuditContext): CheckResult {
   const units = context.chambers.flatMap((scope) => listDehumidifiers(context, scope));
   const values = units.flatMap(({ depressions }) => depressions.map(({ value }) => value));
   return {
-    findings: units.flatMap((unit) => findProblems(context, unit)),
+    findings: units.flatMap((unit) => [
+      ...findMissingOutletReading(context, unit),
+      ...findLowDepression(context, unit),
+    ]),
     confirmation:
       values.length === 0
         ? null

@@ -19,6 +19,7 @@ export const WORK_ACTION_ICONS: Record<WorkAction, IconSource> = {
   missed_day: CalendarX,
   extra_equipment: Fan,
   low_depression: Gauge,
+  missing_outlet_reading: Gauge,
   other: Wrench,
 };
 
@@ -32,5 +33,6 @@ export const WORK_NOTE_SUGGESTIONS: Record<WorkAction, readonly string[]> = {
   missed_day: ['No access to the property', 'Customer rescheduled', 'Severe weather'],
   extra_equipment: ['Closets and offsets', 'Wet wall cavities', 'No access for pickup'],
   low_depression: ['Unit had just started', 'Unit was defrosting', 'Unit replaced'],
+  missing_outlet_reading: ['Outlet was ducted', 'Unit replaced', 'Reading was missed'],
   other: ['Moved contents', 'Cleaned equipment', 'Hauled debris'],
 };
