@@ -13,6 +13,13 @@ export const scenarios: Scenario[] = [
       await capture('pickup');
       await press('Use this time');
       await capture('pickup-confirmed');
+      await open(`/jobs/${demo.jobs.dodge.id}/close`);
+      await waitForText('This job is already closed');
+      await capture('already-closed');
+      await open(`/jobs/${demo.jobs.cedar.id}/close`);
+      await press('Add a closing note');
+      await waitForText('Closing note');
+      await capture('note');
     },
   },
   {

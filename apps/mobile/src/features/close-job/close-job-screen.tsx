@@ -7,7 +7,7 @@ import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Truck from 'lucide-react-native/icons/truck';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useServices } from '../../platform/services-context';
@@ -42,7 +42,7 @@ function CloseJobForm({ records, isFullyPulled }: CloseJobFormProps): ReactEleme
   const { job } = records;
   const session = useSession();
   const { haptics } = useServices();
-  const openPlacements = getOpenPlacements(records);
+  const openPlacements = useMemo(() => getOpenPlacements(records), [records]);
   const pickup = usePickup(records, openPlacements);
   const audit = useAudit(records, pickup.records.placements);
   const [wasClosedOnEntry] = useState(job.completed_at !== null);
@@ -66,6 +66,7 @@ function CloseJobForm({ records, isFullyPulled }: CloseJobFormProps): ReactEleme
     ({ type }) => !(isPickupConfirmed && type === 'open_placements'),
   );
   const units = formatCount(openPlacements.length, 'unit');
+  const isPickupRowVisible = isPickupConfirmed && openPlacements.length > 0;
   const pickupSummary = [
     formatShortDateTime(pickup.latestRemovedAt, job.time_zone),
     formatCount(pickup.equipmentDays.totalDays, 'equipment day'),
@@ -100,25 +101,27 @@ function CloseJobForm({ records, isFullyPulled }: CloseJobFormProps): ReactEleme
           }
           onSetPickup={openPlacements.length > 0 ? () => setIsPickupSheetOpen(true) : undefined}
         />
-        <ListGroup>
-          {isPickupConfirmed && openPlacements.length > 0 && (
-            <ListRow
-              icon={Truck}
-              title={`Pickup of ${units}`}
-              subtitle={pickupSummary}
-              onPress={() => setIsPickupSheetOpen(true)}
-            />
-          )}
-          {!isNoteVisible && (
-            <ListRow
-              icon={NotebookPen}
-              title="Add a closing note"
-              titleColor="primary"
-              hasChevron={false}
-              onPress={() => setIsNoteVisible(true)}
-            />
-          )}
-        </ListGroup>
+        {(isPickupRowVisible || !isNoteVisible) && (
+          <ListGroup>
+            {isPickupRowVisible && (
+              <ListRow
+                icon={Truck}
+                title={`Pickup of ${units}`}
+                subtitle={pickupSummary}
+                onPress={() => setIsPickupSheetOpen(true)}
+              />
+            )}
+            {!isNoteVisible && (
+              <ListRow
+                icon={NotebookPen}
+                title="Add a closing note"
+                titleColor="primary"
+                hasChevron={false}
+                onPress={() => setIsNoteVisible(true)}
+              />
+            )}
+          </ListGroup>
+        )}
         {isNoteVisible && (
           <FormTextField
             control={control}

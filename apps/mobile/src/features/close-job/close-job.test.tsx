@@ -64,6 +64,12 @@ describe('Close job', () => {
     expect(screen.getByText('Pickup Oct 6, 1:45 PM · 8 equipment days')).toBeOnTheScreen();
   });
 
+  it('says that a closed job is already closed', async () => {
+    await launchOnJob('dodge', 'close');
+
+    expect(await screen.findByText('This job is already closed')).toBeOnTheScreen();
+  });
+
   it('opens the form that fixes a finding', async () => {
     await launchOnJob('lakeview', 'close');
 

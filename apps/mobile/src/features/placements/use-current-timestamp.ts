@@ -1,8 +1,7 @@
-import { useSession } from '../../session/hooks';
-import { useNow } from '../../session/use-now';
+import { useTimestampGetter } from '../../session/use-timestamp-getter';
 
 /** Renders each minute like `useNow`, but never lags behind a placement that was just saved. */
 export function useCurrentTimestamp(): string {
-  useNow();
-  return useSession().clock.getTimestamp();
+  const getTimestamp = useTimestampGetter();
+  return getTimestamp();
 }

@@ -1,12 +1,11 @@
 import { calculateEquipmentDays, type EquipmentDays } from '@drying/domain/equipment-days';
 import { getLatest } from '@drying/domain/time';
 import type { JobRecords, Row } from '@drying/protocol/tables';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { Change } from '../../database/changes';
-import { useSession } from '../../session/hooks';
+import { useTimestampGetter } from '../../session/use-timestamp-getter';
 import { applyPickup, createPickupChanges, planPickup, type PickupTime } from './pickup';
 import { getPlacementTimeError } from './placement-time-error';
-import { useCurrentTimestamp } from './use-current-timestamp';
 
 interface PickupPreview {
   /** The job's records once the pickup is saved. */
@@ -25,32 +24,39 @@ export interface Pickup extends PickupPreview {
   createChanges(): Change[];
 }
 
+function previewPickup(
+  records: JobRecords,
+  placements: readonly Row<'placements'>[],
+  time: PickupTime,
+  now: string,
+): PickupPreview {
+  const plan = planPickup(records, placements, time, now);
+  const pickedUpRecords = applyPickup(records, plan);
+  return {
+    records: pickedUpRecords,
+    equipmentDays: calculateEquipmentDays(pickedUpRecords, now),
+    latestRemovedAt: getLatest(plan.map(({ removed_at }) => removed_at)) ?? now,
+  };
+}
+
 /** The state of a form that picks up `placements`, starting on the suggested time. */
 export function usePickup(records: JobRecords, placements: readonly Row<'placements'>[]): Pickup {
-  const { clock } = useSession();
-  const now = useCurrentTimestamp();
+  const getTimestamp = useTimestampGetter();
   const [time, setTime] = useState<PickupTime>({ type: 'suggested' });
-
-  function previewTime(candidate: PickupTime): PickupPreview {
-    const plan = planPickup(records, placements, candidate, now);
-    const pickedUpRecords = applyPickup(records, plan);
-    return {
-      records: pickedUpRecords,
-      equipmentDays: calculateEquipmentDays(pickedUpRecords, now),
-      latestRemovedAt: getLatest(plan.map(({ removed_at }) => removed_at)) ?? now,
-    };
-  }
+  const preview = useMemo(
+    () => previewPickup(records, placements, time, getTimestamp()),
+    [records, placements, time, getTimestamp],
+  );
 
   return {
-    ...previewTime(time),
+    ...preview,
     time,
     setTime,
-    previewTime,
+    previewTime: (candidate) => previewPickup(records, placements, candidate, getTimestamp()),
     error:
       time.type === 'custom'
-        ? getPlacementTimeError(time.timestamp, placements, now, records.job.time_zone)
+        ? getPlacementTimeError(time.timestamp, placements, getTimestamp(), records.job.time_zone)
         : null,
-    createChanges: () =>
-      createPickupChanges(planPickup(records, placements, time, clock.getTimestamp())),
+    createChanges: () => createPickupChanges(planPickup(records, placements, time, getTimestamp())),
   };
 }
