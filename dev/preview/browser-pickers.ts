@@ -53,6 +53,7 @@ export function createBrowserImages(files: Files, cameraPermission: Permission):
       return (await pickImages(1))[0] ?? null;
     },
     pickFromLibrary: ({ selectionLimit }) => pickImages(selectionLimit),
+    getPendingImages: async () => [],
     async downscale(image, { maxSizePx, format, quality = DEFAULT_JPEG_QUALITY }) {
       const bitmap = await createImageBitmap(await (await fetch(image.uri)).blob());
       const scale = Math.min(1, maxSizePx / Math.max(bitmap.width, bitmap.height));

@@ -110,6 +110,7 @@ export function createFakeHardware(directory: string, serviceOverrides: Partial<
         return dequeueImages(1)[0] ?? null;
       },
       pickFromLibrary: async ({ selectionLimit }) => dequeueImages(selectionLimit),
+      getPendingImages: async () => [],
       // The bytes pass through unchanged.
       async downscale({ uri }, { format, maxSizePx }) {
         const bytes = uri.startsWith('file:///')

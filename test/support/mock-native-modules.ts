@@ -57,6 +57,7 @@ export const nativeImageManipulator = mockExpoModule('ExpoImageManipulator', {
 
 export const nativeImagePicker = mockExpoModule('ExponentImagePicker', {
   getCameraPermissionsAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 });

@@ -31,6 +31,11 @@ export interface Images {
   takePhoto(): Promise<PickedImage | null>;
   /** Resolves to an empty array when the user cancels. */
   pickFromLibrary(options: { selectionLimit: number }): Promise<PickedImage[]>;
+  /**
+   * Android may end the app while the camera or the library is open. After the relaunch, the first
+   * call resolves to the images that the user chose. Otherwise it resolves to an empty array.
+   */
+  getPendingImages(): Promise<PickedImage[]>;
   /** The result is upright and has no EXIF data. Rejects with `DiskFullError` when out of space. */
   downscale(image: PickedImage, options: DownscaleOptions): Promise<DownscaledImage>;
 }

@@ -2,13 +2,11 @@ import { PHOTO_CONTENT_TYPE, PHOTO_ENCODINGS } from '@drying/protocol/photos';
 import type { JobRecords } from '@drying/protocol/tables';
 import { calculatePrintSizePx, type PhotoEmbedding } from '@drying/report/photo-sizes';
 import type { FilePath } from '../../platform/files';
-import type { Services } from '../../platform/services';
 import type { Session } from '../../session/session';
 import { loadFileRecords } from './photo-file-records';
 import { getPhotoPath } from './photo-paths';
+import type { ImageServices } from './photo-repository';
 import { getPhotoTransfers } from './photo-transfers';
-
-type ImageServices = Pick<Services, 'files' | 'images'>;
 
 async function readAtSize(
   { files, images }: ImageServices,

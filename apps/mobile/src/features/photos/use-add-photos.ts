@@ -1,15 +1,13 @@
-import { formatCount } from '@drying/domain/formatting';
 import type { JobRecords } from '@drying/protocol/tables';
 import { useState } from 'react';
-import { getErrorMessage } from '../../api/error-message';
 import type { PickedImage } from '../../platform/images';
 import type { Services } from '../../platform/services';
 import { useServices } from '../../platform/services-context';
 import { useSession } from '../../session/hooks';
-import { showToast } from '../../ui/toast';
 import { useAction } from '../../ui/use-action';
-import { addPhoto, UnreadableImageError } from './photo-repository';
-import { getPhotoReferences, getTakenAt, type PhotoTarget } from './photo-target';
+import { getPhotoDestination, openPicker, saveImages } from './photo-capture';
+import type { PhotoTarget } from './photo-target';
+import { showSaveOutcome } from './show-save-outcome';
 
 const LIBRARY_SELECTION_LIMIT = 50;
 
@@ -37,44 +35,18 @@ async function requestCamera({ dialogs, images, linking }: Services): Promise<bo
   return false;
 }
 
-function showOutcome(imageCount: number, errors: unknown[]): void {
-  if (errors.length === 0) {
-    const title = imageCount === 1 ? 'Photo saved' : `${formatCount(imageCount, 'photo')} saved`;
-    return showToast('success', title);
-  }
-  const error = errors.at(-1);
-  showToast(
-    'danger',
-    imageCount === 1 ? 'Photo not saved' : `${errors.length} of ${imageCount} photos not saved`,
-    error instanceof UnreadableImageError
-      ? 'The file is damaged or is not a photo.'
-      : getErrorMessage(error),
-  );
-}
-
 export function useAddPhotos(records: JobRecords, target: PhotoTarget): AddPhotos {
   const session = useSession();
   const services = useServices();
   const [isSaving, setIsSaving] = useState(false);
 
-  /** One at a time, since a decoded photo takes about 50 MB. A failure does not stop the rest. */
-  async function saveImages(images: PickedImage[]): Promise<void> {
-    const references = getPhotoReferences(records, target);
-    const errors: unknown[] = [];
-    setIsSaving(true);
-    for (const image of images) {
-      const taken_at = getTakenAt(image, records.job.time_zone, session.clock.getTimestamp());
-      await addPhoto(session, services, image, { ...references, taken_at }).catch((error) =>
-        errors.push(error),
-      );
-    }
-    setIsSaving(false);
-    showOutcome(images.length, errors);
-  }
-
   const adding = useAction(async (pickImages: () => Promise<PickedImage[]>) => {
-    const images = await pickImages();
-    if (images.length > 0) await saveImages(images);
+    const destination = getPhotoDestination(records, target);
+    const images = await openPicker(session, destination, pickImages);
+    setIsSaving(true);
+    const outcome = await saveImages(session, services, images, destination);
+    setIsSaving(false);
+    showSaveOutcome(outcome);
   });
 
   return {

@@ -271,6 +271,13 @@ describe('images', () => {
     expect(await images.takePhoto()).toBeNull();
   });
 
+  it('returns the photo that Android kept while it ended the app', async () => {
+    const assets = [{ uri: 'file:///1.jpg' }];
+    nativeImagePicker.getPendingResultAsync.mockResolvedValue({ canceled: false, assets });
+
+    expect(await images.getPendingImages()).toEqual(assets);
+  });
+
   it("returns a library photo's EXIF time", async () => {
     const assets = [{ uri: 'file:///1.jpg', exif: { DateTimeOriginal: '2026:10:05 14:03:11' } }];
     nativeImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets });

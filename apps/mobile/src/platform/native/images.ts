@@ -3,7 +3,7 @@ import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import type { FilePath } from '../files';
-import type { DownscaleOptions, Images } from '../images';
+import type { DownscaleOptions, Images, PickedImage } from '../images';
 import { createExpoPermission } from './permission';
 import { detectDiskFull, getFile, moveToPath } from './storage';
 
@@ -35,6 +35,10 @@ async function saveDownscaledCopy(
   }
 }
 
+function toPickedImages(assets: ImagePicker.ImagePickerAsset[] | null): PickedImage[] {
+  return (assets ?? []).map(({ uri, exif }) => ({ uri, exifTime: exif?.DateTimeOriginal }));
+}
+
 export function createNativeImages(): Images {
   return {
     cameraPermission: createExpoPermission({
@@ -55,7 +59,12 @@ export function createNativeImages(): Images {
         orderedSelection: true,
         exif: true,
       });
-      return (assets ?? []).map(({ uri, exif }) => ({ uri, exifTime: exif?.DateTimeOriginal }));
+      return toPickedImages(assets);
+    },
+
+    async getPendingImages() {
+      const result = await ImagePicker.getPendingResultAsync();
+      return result !== null && 'assets' in result ? toPickedImages(result.assets) : [];
     },
 
     async downscale(image, options) {
