@@ -189,6 +189,17 @@ describe('deletion', () => {
     expect((await get()).status).toBe(404);
   });
 
+  it('of a room keeps a photo of it that arrives later', async () => {
+    const admin = await registerCompany(server);
+    const job = await saveJob(admin);
+    const roomId = await saveRow(admin, 'rooms', job);
+    await admin.save(createDelete('rooms', roomId));
+
+    const photoId = await saveRow(admin, 'photos', { job_id: job.job_id, room_id: roomId });
+
+    expect(await admin.pullRow('photos', photoId, job.job_id)).toMatchObject({ room_id: null });
+  });
+
   it('of a job during an upload leaves no file', async () => {
     const { admin, jobId, put, listFiles } = await createPhoto();
     const { mediaStorage } = server.context;

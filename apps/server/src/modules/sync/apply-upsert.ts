@@ -57,6 +57,18 @@ function requireReferences(rows: WorkingSet, table: TableName, row: AnyRow, valu
   }
 }
 
+/**
+ * A photo cannot be taken again, so it outlives a room, point or visit that was deleted before it
+ * arrived. The result is the same as if the deletion had arrived second.
+ */
+function clearDeletedPhotoReferences(rows: WorkingSet, values: Values): void {
+  for (const { field, parentTable, isRequired } of REFERENCES_BY_TABLE.photos) {
+    const parentId = values[field];
+    if (isRequired || typeof parentId !== 'string') continue;
+    if (rows.get(parentTable, parentId)?.deleted_at) values[field] = null;
+  }
+}
+
 function putRow(
   rows: WorkingSet,
   member: Member,
@@ -88,6 +100,7 @@ function applyInsert(rows: WorkingSet, member: Member, operation: Operation): vo
   }
   requirePermission(table, 'insert', member.role);
   const values = parseInsertValues(operation);
+  if (table === 'photos') clearDeletedPhotoReferences(rows, values);
 
   // A defaulted field has no version, so that any edit of it wins. An append-only row needs none.
   const writtenFields = isAppendOnly(table)
