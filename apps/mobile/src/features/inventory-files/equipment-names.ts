@@ -30,23 +30,33 @@ const TYPES_BY_NAME = new Map(
 );
 
 const TECHNOLOGY_PATTERNS: Record<DehumidifierTechnology, RegExp> = {
-  lgr: /\blgr\b|\blow.?grain/i,
-  conventional: /\bconventional\b/i,
+  lgr: /(?<!\bnon.?)\blgr\b|\blow.?grain/i,
+  conventional: /\bconventional\b|\bnon.?lgr\b/i,
   desiccant: /\bdes+ic+ant/i,
 };
 
-/** The last words name the type: "HEPA air scrubber" is one, and "Dehumidifier hose" is not. */
+/** Finds the longest run of final words that names a type. */
+function matchFinalWords(words: string[]): { type: EquipmentType; rest: string[] } | undefined {
+  for (let start = 0; start < words.length; start += 1) {
+    const type = TYPES_BY_NAME.get(words.slice(start).join(''));
+    if (type) return { type, rest: words.slice(0, start) };
+  }
+  return undefined;
+}
+
+/**
+ * The last words name the type: "HEPA air scrubber" is one, and "Dehumidifier hose" is not.
+ * Returns undefined when the words before them name another type, as in "Air scrubber fan".
+ */
 export function findEquipmentType(text: string): EquipmentType | undefined {
   const words =
     text
       .toLowerCase()
       .replace(/\(.*\)$/, '')
       .match(/[a-z0-9]+/g) ?? [];
-  for (let start = 0; start < words.length; start += 1) {
-    const type = TYPES_BY_NAME.get(words.slice(start).join(''));
-    if (type) return type;
-  }
-  return undefined;
+  const match = matchFinalWords(words);
+  const precedingMatch = match && matchFinalWords(match.rest);
+  return precedingMatch && precedingMatch.type !== match.type ? undefined : match?.type;
 }
 
 export function findTechnology(text: string): DehumidifierTechnology | undefined {

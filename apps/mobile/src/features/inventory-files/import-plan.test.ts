@@ -131,6 +131,8 @@ describe('rows', () => {
     [',Fan', /serial is blank/],
     ['A2,', /needs a Type/],
     ['A2,Dehumidifier hose', /Type “Dehumidifier hose” is not known/],
+    ['A2,Air scrubber fan', /Type “Air scrubber fan” is not known/],
+    ['A2,Air mover - Other', /Type “Air mover - Other” is not known/],
     ['a1,Fan', /Row 3 has the same serial/],
     ['A2,Fan,Axial', /more cells/],
     ['1.23457E+11,Fan', /rounded this serial/],
@@ -140,6 +142,12 @@ describe('rows', () => {
       { rowNumber: 3, outcome: 'added' },
       { rowNumber: 5, outcome: 'refused', reason: expect.stringMatching(expectedReason) },
     ]);
+  });
+
+  it('reads a non-LGR dehumidifier as conventional', () => {
+    const [row] = planFromContent('Serial,Type\nA1,Non-LGR dehumidifier');
+
+    expect(row.values).toEqual({ type: 'dehumidifier', technology: 'conventional' });
   });
 
   it('updates only the values that differ, and keeps those of blank cells', () => {
