@@ -122,6 +122,21 @@ describe('the account', () => {
     ).toBe(401);
   });
 
+  it('warns that the company is deleted too when the last teammate left since the last sync', async () => {
+    const admin = await createCompany();
+    const technician = await joinCompany(server, admin);
+    const phone = await launchApp(admin, '/account/delete');
+    await fill('Password', admin.password);
+    phone.setOnline(false);
+    await technician.request('POST', '/auth/delete-account', { password: technician.password });
+
+    phone.setOnline(true);
+    await press('Delete my account');
+
+    expect((await phone.answerDialog('Delete')).message).toMatch(/You are its only member/);
+    await screen.findByText('Your account was deleted');
+  });
+
   it("takes the user's photos off the phone when it is deleted, and no other user's", async () => {
     const admin = await createCompany();
     const phone = await launchApp(admin, '/account/delete');
