@@ -12,10 +12,9 @@ import { useSession } from '../../session/hooks';
 import { Button } from '../../ui/button';
 import { DeleteButton } from '../../ui/delete-button';
 import { FormChoiceField, FormTextField } from '../../ui/form-fields';
+import { FormSheet } from '../../ui/form-sheet';
 import { Notice } from '../../ui/notice';
-import { Sheet } from '../../ui/sheet';
 import { useInlineAction } from '../../ui/use-action';
-import { useConfirmDiscard } from '../../ui/use-unsaved-changes-guard';
 import {
   dryStandardFormSchema,
   type DryStandardFormInput,
@@ -50,7 +49,6 @@ export function DryStandardSheet({
   onClose,
 }: DryStandardSheetProps): ReactElement {
   const session = useSession();
-  const confirmDiscard = useConfirmDiscard();
   const standard = material && findDryStandard(records.dry_standards, material);
   const { control, formState, handleSubmit, setValue, watch } = useForm({
     resolver: zodResolver(dryStandardFormSchema),
@@ -75,14 +73,11 @@ export function DryStandardSheet({
     setValue('moisture_scale', suggestScale(records, name));
   }
 
-  async function close(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   return (
-    <Sheet
+    <FormSheet
       title={material ? `Dry standard for ${material.material}` : 'New dry standard'}
-      onClose={() => void close()}
+      hasChanges={isDirty}
+      onClose={onClose}
       footer={<Button label="Save" isBusy={save.isRunning} onPress={handleSubmit(save.run)} />}
     >
       {!material && (
@@ -125,6 +120,6 @@ export function DryStandardSheet({
           onDelete={() => deleteDryStandard(session, records, standard).then(onClose)}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

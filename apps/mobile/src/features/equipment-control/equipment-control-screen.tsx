@@ -8,6 +8,7 @@ import { Notice } from '../../ui/notice';
 import { Screen, ScreenContent } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { LocationOffNotice } from '../equipment-contacts/location-off-notice';
+import { hasEquipmentControl } from '../inventory/describe-unit';
 import { ConnectionBadge, DisconnectedNotice, DisconnectedState } from './connection-status';
 import { FilterCard } from './filter-card';
 import { FirmwareCard } from './firmware-card';
@@ -67,8 +68,7 @@ function UnitControls({ unit }: { unit: Row<'equipment'> }): ReactElement {
 export function EquipmentControlScreen(): ReactElement {
   const { equipmentId } = useLocalSearchParams<{ equipmentId: string }>();
   const unit = useRow('equipment', equipmentId);
-  if (unit?.smart && unit.type === 'dehumidifier')
-    return <UnitControls key={unit.id} unit={unit} />;
+  if (unit && hasEquipmentControl(unit)) return <UnitControls key={unit.id} unit={unit} />;
   return (
     <Screen>
       <ScreenHeader title={unit?.serial} />

@@ -4,12 +4,12 @@ import Camera from 'lucide-react-native/icons/camera';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
+import { AnnouncedText } from '../../ui/announced-text';
 import { Button, IconButton } from '../../ui/button';
 import { ChipScroller } from '../../ui/chips';
 import { Row } from '../../ui/layout';
 import { Screen, ScreenContent, ScreenFooter } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
-import { Text } from '../../ui/text';
 import { JobLoader, MissingScreen } from '../jobs/job-loader';
 import { PhotoStrip } from '../photos/photo-strip';
 import { useAddPhotos } from '../photos/use-add-photos';
@@ -104,17 +104,11 @@ function MoistureMap({ records, room }: RoomProps): ReactElement {
           <MapActions records={records} room={room} />
         ) : (
           <>
-            <Text
-              aria-live="polite"
-              variant="label"
-              align="center"
-              numberOfLines={2}
-              maxScale={1.3}
-            >
+            <AnnouncedText variant="label" align="center" numberOfLines={2} maxScale={1.3}>
               {selectedPoint
                 ? `Tap or drag to place point ${selectedPoint.point_number}, ${selectedPoint.label}`
                 : 'Drag across the wet part of the floor'}
-            </Text>
+            </AnnouncedText>
             <Button label="Done" onPress={() => setTool({ type: 'view' })} />
           </>
         )}

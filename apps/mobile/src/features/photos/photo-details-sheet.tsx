@@ -7,11 +7,10 @@ import { z } from 'zod';
 import { useSession } from '../../session/hooks';
 import { Button } from '../../ui/button';
 import { FormChoiceField, FormTextField } from '../../ui/form-fields';
+import { FormSheet } from '../../ui/form-sheet';
 import { getChangedValues } from '../../ui/get-changed-values';
 import { Notice } from '../../ui/notice';
-import { Sheet } from '../../ui/sheet';
 import { useInlineAction } from '../../ui/use-action';
-import { useConfirmDiscard } from '../../ui/use-unsaved-changes-guard';
 import { updatePhoto } from './photo-repository';
 
 const NO_ROOM = 'none';
@@ -30,7 +29,6 @@ interface PhotoDetailsSheetProps {
 export function PhotoDetailsSheet(props: PhotoDetailsSheetProps): ReactElement {
   const { records, onClose } = props;
   const session = useSession();
-  const confirmDiscard = useConfirmDiscard();
   // The sheet stays with the photo that it was opened for, whatever a sync changes behind it.
   const [photo] = useState(props.photo);
   const { control, formState, handleSubmit } = useForm({
@@ -45,14 +43,11 @@ export function PhotoDetailsSheet(props: PhotoDetailsSheetProps): ReactElement {
   const submit = handleSubmit((values) => save.run(values));
   const roomOptions = records.rooms.map(({ id, name }) => ({ value: id, label: name }));
 
-  async function close(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   return (
-    <Sheet
+    <FormSheet
       title="Photo details"
-      onClose={() => void close()}
+      hasChanges={isDirty}
+      onClose={onClose}
       footer={<Button label="Save" isBusy={save.isRunning} onPress={submit} />}
     >
       <FormTextField
@@ -75,6 +70,6 @@ export function PhotoDetailsSheet(props: PhotoDetailsSheetProps): ReactElement {
         />
       )}
       {save.errorMessage && <Notice tone="danger" message={save.errorMessage} />}
-    </Sheet>
+    </FormSheet>
   );
 }

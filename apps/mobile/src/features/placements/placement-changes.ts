@@ -33,7 +33,8 @@ export function planUnits(units: readonly SelectedUnit[], createId: () => string
 }
 
 /** A clipped tag references its dehumidifier's placement, which must be inserted before it. */
-function sortHostsFirst<Item>(items: readonly Item[], isHost: (item: Item) => boolean): Item[] {
+function sortHostsFirst<Item>(items: readonly Item[], getType: (item: Item) => string): Item[] {
+  const isHost = (item: Item): boolean => getType(item) === 'dehumidifier';
   return [...items.filter(isHost), ...items.filter((item) => !isHost(item))];
 }
 
@@ -41,7 +42,7 @@ export function createPlacementChanges(
   units: readonly PlannedUnit[],
   { jobId, chamberId, roomId, placedAt, targets }: Destination,
 ): Change[] {
-  return sortHostsFirst(units, ({ type }) => type === 'dehumidifier').flatMap((unit) => {
+  return sortHostsFirst(units, ({ type }) => type).flatMap((unit) => {
     const { placementId, equipmentId, newEquipment } = unit;
     // A tracked unit's type and rating are omitted, so that the server copies the inventory's.
     const identity =
@@ -93,7 +94,7 @@ export function createMoveChanges(
   const { jobId, chamberId, roomId, placedAt, targets } = destination;
   const newIdsByOldId = new Map<string | null, string>();
   const changes: Change[] = [];
-  for (const placement of sortHostsFirst(placements, (p) => p.equipment_type === 'dehumidifier')) {
+  for (const placement of sortHostsFirst(placements, ({ equipment_type }) => equipment_type)) {
     const chosenTarget = targets[placement.id] ?? NO_TARGET;
     const hostId = chosenTarget.host_placement_id;
     const target = { ...chosenTarget, host_placement_id: newIdsByOldId.get(hostId) ?? hostId };

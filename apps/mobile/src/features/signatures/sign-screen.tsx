@@ -14,6 +14,7 @@ import { z } from 'zod';
 import { useServices } from '../../platform/services-context';
 import { useSession } from '../../session/hooks';
 import { useNow } from '../../session/use-now';
+import { AnnouncedText } from '../../ui/announced-text';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { FormTextField } from '../../ui/form-fields';
@@ -87,9 +88,9 @@ function SignForm({ records, kind }: { records: JobRecords; kind: SignatureKind 
       <View style={[styles.panel, { paddingBottom: Math.max(bottom, SPACING.md) }]}>
         {/* Above the pad, so that the pad stays under the finger when the error clears. */}
         {isSubmitted && inkError && (
-          <Text role="alert" variant="note" color="danger" maxScale={1.3}>
+          <AnnouncedText role="alert" variant="note" color="danger" maxScale={1.3}>
             {inkError}
-          </Text>
+          </AnnouncedText>
         )}
         <SignaturePad
           strokes={strokes}

@@ -7,13 +7,12 @@ import { Button } from '../../ui/button';
 import { ChipScroller } from '../../ui/chips';
 import { FieldRow } from '../../ui/field-row';
 import { FormTextField } from '../../ui/form-fields';
+import { FormSheet } from '../../ui/form-sheet';
 import { Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
-import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
 import { useInlineAction } from '../../ui/use-action';
-import { useConfirmDiscard } from '../../ui/use-unsaved-changes-guard';
 import { createCorrectionSchema, getCorrectionTexts } from './correction-form';
 import type { ReadingItem } from './visit-readings';
 import { correctReading, type Correction } from './visit-repository';
@@ -33,7 +32,6 @@ interface CorrectionSheetProps {
 
 export function CorrectionSheet({ item, onClose }: CorrectionSheetProps): ReactElement {
   const session = useSession();
-  const confirmDiscard = useConfirmDiscard();
   const { control, formState, handleSubmit, setValue, watch } = useForm({
     resolver: zodResolver(createCorrectionSchema(item)),
     defaultValues: getCorrectionTexts(item),
@@ -44,10 +42,6 @@ export function CorrectionSheet({ item, onClose }: CorrectionSheetProps): ReactE
     onClose();
     showToast('success', correction.voided ? 'Reading voided' : 'Correction saved');
   });
-
-  async function close(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
 
   const footer = (
     <Row align="stretch">
@@ -72,7 +66,12 @@ export function CorrectionSheet({ item, onClose }: CorrectionSheetProps): ReactE
   );
 
   return (
-    <Sheet title={`Correct ${item.title}`} onClose={() => void close()} footer={footer}>
+    <FormSheet
+      title={`Correct ${item.title}`}
+      hasChanges={isDirty}
+      onClose={onClose}
+      footer={footer}
+    >
       <Text color="muted">
         The report prints the new value, and notes the original and your reason.
       </Text>
@@ -122,6 +121,6 @@ export function CorrectionSheet({ item, onClose }: CorrectionSheetProps): ReactE
         onChange={(reason) => setValue('correction_reason', reason, { shouldValidate: true })}
       />
       {save.errorMessage && <Notice tone="danger" message={save.errorMessage} />}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -10,11 +10,10 @@ import { useSession } from '../../session/hooks';
 import { Button } from '../../ui/button';
 import { DeleteButton } from '../../ui/delete-button';
 import { FormChoiceField, FormDateField, FormTextField } from '../../ui/form-fields';
+import { FormSheet } from '../../ui/form-sheet';
 import { Notice } from '../../ui/notice';
-import { Sheet } from '../../ui/sheet';
 import { SuggestionChips } from '../../ui/suggestion-chips';
 import { useInlineAction } from '../../ui/use-action';
-import { useConfirmDiscard } from '../../ui/use-unsaved-changes-guard';
 import { TearOutCheck } from '../points/tear-out-check';
 import { WORK_NOTE_SUGGESTIONS } from './work-actions';
 import {
@@ -44,7 +43,6 @@ export function WorkEntrySheet(props: WorkEntrySheetProps): ReactElement {
   const { job, chambers } = records;
   const { id: entryId, action } = draft;
   const session = useSession();
-  const confirmDiscard = useConfirmDiscard();
   const { control, formState, handleSubmit, setValue, watch } = useForm({
     resolver: zodResolver(createWorkEntrySchema(action)),
     defaultValues: getWorkEntryDefaults(draft, getLocalDate(visit.visited_at, job.time_zone)),
@@ -55,14 +53,11 @@ export function WorkEntrySheet(props: WorkEntrySheetProps): ReactElement {
     onClose();
   });
 
-  async function close(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   return (
-    <Sheet
+    <FormSheet
       title={WORK_ACTION_LABELS[action]}
-      onClose={() => void close()}
+      hasChanges={isDirty}
+      onClose={onClose}
       footer={
         <>
           {save.errorMessage && <Notice tone="danger" message={save.errorMessage} />}
@@ -136,6 +131,6 @@ export function WorkEntrySheet(props: WorkEntrySheetProps): ReactElement {
           }}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }
