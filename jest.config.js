@@ -44,6 +44,7 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  globalSetup: '<rootDir>/test/support/jest/bundle-server.js',
   testTimeout: 180_000,
   // The main process is idle, so Jest's default of one worker fewer than the cores wastes one.
   maxWorkers: '100%',

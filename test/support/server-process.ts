@@ -10,7 +10,7 @@ import { DEMO_NOW } from '../../dev/demo/demo-time';
 import type { ServerCommand, ServerReply } from './jest/server-child';
 import type { ReceivedEmail } from './mail-sink';
 
-const child = fork(path.join(__dirname, 'jest/server-child.ts'), { execArgv: ['--import', 'tsx'] });
+const child = fork(path.join(__dirname, 'jest/dist/server-child.mjs'), { execArgv: [] });
 const exited = once(child, 'exit');
 // `afterAll` does not run when a test file fails to load, and Jest must still exit.
 child.unref();
