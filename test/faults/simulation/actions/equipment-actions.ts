@@ -98,9 +98,9 @@ export const EQUIPMENT_ACTIONS: Record<string, Action> = {
   editPlacementTimes: createItemAction(
     2,
     ({ placements }) => placements,
-    (placement, { session, random }) => {
+    (placement, { session, random, records }) => {
       const shiftMs = random.getInteger(-120, 120) * 60_000;
-      return editPlacementTimes(session, placement, {
+      return editPlacementTimes(session, records, placement, {
         placed_at: new Date(Date.parse(placement.placed_at) + shiftMs).toISOString(),
         removed_at: placement.removed_at,
         reason: random.createText(),
