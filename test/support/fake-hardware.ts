@@ -20,8 +20,6 @@ export const SAMPLE_IMAGE = Buffer.from(
   'base64',
 );
 
-export type FakeHardware = ReturnType<typeof createFakeHardware>;
-
 export function createFakeHardware(directory: string, serviceOverrides: Partial<Services>) {
   const { fetch, WebSocket } = globalThis.nodeNetwork;
   const device = createFakeDevice();

@@ -313,7 +313,7 @@ describe('a forgotten password', () => {
     expect((await logIn(email, NEW_PASSWORD)).status).toBe(200);
   });
 
-  it('takes the earlier tokens with it', async () => {
+  it('revokes the earlier tokens when reset', async () => {
     const { email, code, token } = await registerAndRequestCode();
 
     await postPasswordReset(email, code);
