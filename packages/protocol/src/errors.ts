@@ -27,7 +27,7 @@ export const ERROR_STATUS_CODES = {
 export type ErrorCode = keyof typeof ERROR_STATUS_CODES;
 
 /** Why the server rejected one sync operation. */
-const REJECTION_CODES = [
+export const REJECTION_CODES = [
   /** An unknown `table` or `op`, or a payload without `id` and `updated_at`. */
   'invalid_operation',
   /** A field is missing or outside its allowed values. */
