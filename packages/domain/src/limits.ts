@@ -19,6 +19,8 @@ export const MOISTURE_RANGES: Record<MoistureScale, NumberRange> = {
 export const MAX_NAME_LENGTH = 200;
 export const MAX_NOTE_LENGTH = 10_000;
 
+export const LINK_LIFETIME_AFTER_CLOSING_DAYS = 90;
+
 export function isInRange(value: number, range: NumberRange): boolean {
   return value >= range.min && value <= range.max;
 }

@@ -1,4 +1,5 @@
 /** @jsxImportSource preact */
+import { LINK_LIFETIME_AFTER_CLOSING_DAYS } from '@drying/domain/limits';
 import type { VNode } from 'preact';
 import { HtmlPage } from './html-page';
 
@@ -7,8 +8,7 @@ export type Notice = 'expired' | 'not_found';
 const NOTICES: Record<Notice, { title: string; message: string; iconPath: string }> = {
   expired: {
     title: 'Link expired',
-    message:
-      'A drying log stays online for 90 days after its job is closed. Ask the restoration company for the report as a PDF.',
+    message: `A drying log stays online for ${LINK_LIFETIME_AFTER_CLOSING_DAYS} days after its job is closed. Ask the restoration company for the report as a PDF.`,
     iconPath: 'M3 12a9 9 0 1 0 18 0a9 9 0 1 0-18 0M12 7v5l3 2',
   },
   not_found: {

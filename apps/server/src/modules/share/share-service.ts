@@ -1,5 +1,6 @@
 /** A job's public link: creating it, revoking it and resolving its token. */
 import { randomBytes } from 'node:crypto';
+import { LINK_LIFETIME_AFTER_CLOSING_DAYS } from '@drying/domain/limits';
 import { addHours, HOURS_PER_DAY } from '@drying/domain/time';
 import type { Row } from '@drying/protocol/tables';
 import type { ServerContext } from '../../context';
@@ -8,7 +9,6 @@ import { HttpError } from '../../http/http-error';
 
 const TOKEN_BYTE_COUNT = 16;
 const TOKEN_PATTERN = /^[0-9a-f]+$/;
-const LINK_LIFETIME_AFTER_CLOSING_DAYS = 90;
 
 export type SharedJob =
   | { status: 'not_found' }
