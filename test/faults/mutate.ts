@@ -103,7 +103,7 @@ async function runMutations(): Promise<void> {
         rootDirectory,
         firstSeed: 1,
         seedCount: SEED_COUNT,
-        workerCount: 1,
+        workerCount: 2,
       });
       const { name, expectedKind } = mutation;
       const failedCount = results.filter(({ violations }) =>
