@@ -39,7 +39,7 @@ export function startLiveSocket(
     timer = setTimeout(callback, delayMs);
   }
 
-  function disconnect(): void {
+  function closeSocket(): void {
     attemptId += 1;
     clearTimeout(timer);
     socket?.close();
@@ -47,7 +47,7 @@ export function startLiveSocket(
   }
 
   function retryLater(): void {
-    disconnect();
+    closeSocket();
     setTimer(connect, getRetryDelayMs(failureCount));
     failureCount += 1;
   }
@@ -73,7 +73,7 @@ export function startLiveSocket(
   }
 
   function connect(): void {
-    disconnect();
+    closeSocket();
     if (!services.appState.isInForeground()) return;
     const ownAttemptId = attemptId;
     const isCurrent = (): boolean => attemptId === ownAttemptId;
@@ -88,13 +88,13 @@ export function startLiveSocket(
 
   const removeListeners = [
     services.appState.onResume(connect),
-    services.appState.onBackground(disconnect),
+    services.appState.onBackground(closeSocket),
     services.network.onReconnect(connect),
   ];
   connect();
 
   return () => {
     for (const removeListener of removeListeners) removeListener();
-    disconnect();
+    closeSocket();
   };
 }

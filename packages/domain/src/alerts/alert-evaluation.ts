@@ -6,7 +6,7 @@ import type { AlertCondition, AlertValues } from './alert-conditions';
 import { isRangeAlertType } from './alert-rules';
 
 export const RANGE_REPEAT_HOURS = 1;
-export const ACKNOWLEDGEMENT_SILENCE_HOURS = 12;
+const ACKNOWLEDGEMENT_SILENCE_HOURS = 12;
 
 /** These report a moment and not a state, so nothing is left to clear. */
 export const MOMENTARY_ALERT_TYPES: readonly AlertType[] = ['started', 'completed'];

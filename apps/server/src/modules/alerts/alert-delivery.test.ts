@@ -35,7 +35,7 @@ function openSocket(token, { instance = server, query = '', options = {} } = {})
   );
 }
 
-async function connect(token, settings) {
+async function connectSocket(token, settings) {
   const socket = openSocket(token, settings);
   const events = [];
   socket.on('message', (data) => events.push(JSON.parse(data)));
@@ -88,7 +88,7 @@ describe('GET /events', () => {
   it('delivers exactly one alert to both instances for twenty concurrent posts', async () => {
     const instances = [server, secondInstance];
     const phones = await Promise.all(
-      instances.map((instance) => connect(site.admin.token, { instance })),
+      instances.map((instance) => connectSocket(site.admin.token, { instance })),
     );
     const responses = await Promise.all(
       Array.from({ length: 20 }, (_, index) =>
@@ -109,12 +109,12 @@ describe('GET /events', () => {
   it('starts with the alerts after the given cursor', async () => {
     const { cursor } = await getAlerts('latest');
     await raiseAlert();
-    const phone = await connect(site.admin.token, { query: `?since=${cursor}` });
+    const phone = await connectSocket(site.admin.token, { query: `?since=${cursor}` });
     expect(phone.listAlertTypes()).toEqual(['gpp']);
   });
 
   it("signals a teammate's save", async () => {
-    const phone = await connect(site.admin.token, { instance: secondInstance });
+    const phone = await connectSocket(site.admin.token, { instance: secondInstance });
     const signalCount = phone.countEvents('sync');
     await saveRow(site.admin, 'visits', { job_id: site.job.job_id });
     await expect
@@ -128,20 +128,20 @@ describe('GET /events', () => {
   });
 
   it('keeps the token out of the log', async () => {
-    await connect(site.admin.token);
+    await connectSocket(site.admin.token);
     expect(logLines.join('')).toContain('/events');
     expect(logLines.join('')).not.toContain(site.admin.token);
   });
 
   it('closes for a removed member', async () => {
     const technician = await joinCompany(server, site.admin);
-    const phone = await connect(technician.token, { instance: secondInstance });
+    const phone = await connectSocket(technician.token, { instance: secondInstance });
     await site.admin.request('DELETE', `/team/members/${technician.user.id}`);
     expect(await phone.closed).toBe(4401);
   });
 
   it('closes for a token that a password change revoked', async () => {
-    const phone = await connect(site.admin.token);
+    const phone = await connectSocket(site.admin.token);
     const body = { current_password: site.admin.password, new_password: 'another long password' };
     await site.admin.request('POST', '/auth/change-password', body);
     expect(await phone.closed).toBe(4401);
@@ -149,7 +149,7 @@ describe('GET /events', () => {
 
   it('sends a heartbeat, and drops a phone that does not answer it', async () => {
     vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
-    const phone = await connect(site.admin.token, { options: { autoPong: false } });
+    const phone = await connectSocket(site.admin.token, { options: { autoPong: false } });
     vi.advanceTimersByTime(25_000);
     await waitUntil(() => phone.countEvents('heartbeat') === 1);
     vi.advanceTimersByTime(25_000);
@@ -157,7 +157,7 @@ describe('GET /events', () => {
   });
 
   it('delivers an alert raised while its connection to PostgreSQL was lost', async () => {
-    const phone = await connect(site.admin.token);
+    const phone = await connectSocket(site.admin.token);
     const { rowCount } = await server.context.pool.query(
       `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
        WHERE datname = current_database() AND query = 'LISTEN company_changes'`,

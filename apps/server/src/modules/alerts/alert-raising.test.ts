@@ -47,7 +47,7 @@ async function moveUnit() {
   await postUnit({ lat: 41.21, lng: -96 });
 }
 
-async function passTargetDate() {
+async function makeJobOverdue() {
   await saveVisit();
   await updateJob({ target_date: '2026-10-06' });
 }
@@ -62,7 +62,7 @@ describe.each([
   ['gpp', () => site.post({ points: [HUMID_POINT] })],
   ['started', saveVisit],
   ['completed', () => updateJob({ completed_at: site.getTime() })],
-  ['overdue', passTargetDate],
+  ['overdue', makeJobOverdue],
 ])('the %s alert', (type, trigger) => {
   it('is raised once on its job', async () => {
     await trigger();
@@ -339,7 +339,7 @@ describe('the overdue alert', () => {
   });
 
   it('is cleared by a later target date', async () => {
-    await passTargetDate();
+    await makeJobOverdue();
     await updateJob({ target_date: '2026-10-09' });
     expect(await site.listAlerts('overdue')).toMatchObject([{ cleared_at: expect.any(String) }]);
   });

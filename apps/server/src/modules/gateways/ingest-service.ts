@@ -119,7 +119,7 @@ async function applyReports(
   post: GatewayPost,
   { unitsBySerial, sites }: PostScope,
 ): Promise<AlertCondition[]> {
-  // A sample shows that its sensor was heard. The sensor's own report, if any, replaces that.
+  // A sample counts as a sighting of its sensor. The sensor's own report, if any, replaces that.
   const reportsBySerial = new Map<string, UnitReport>([
     ...post.samples.map(({ serial, taken_at }) => [serial, { serial, taken_at }] as const),
     ...post.units.map((report) => [report.serial, report] as const),

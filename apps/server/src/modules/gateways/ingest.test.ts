@@ -187,7 +187,7 @@ describe('POST /ingest', () => {
     expect(await site.listRows('readings')).toHaveLength(2);
   });
 
-  it('reports two points that nothing tells apart', async () => {
+  it('reports two indistinguishable points', async () => {
     const { body } = await site.post({ points: [NORMAL_POINT, HUMID_POINT] });
     expect(body.errors).toEqual([
       { path: 'points.1', message: 'repeats points.0; serial must tell them apart' },
@@ -233,26 +233,26 @@ describe('POST /ingest', () => {
   });
 
   it('answers every generated body with 200 or a refusal', async () => {
-    const mix = (...validValues) =>
+    const createMixedArbitrary = (...validValues) =>
       fc.oneof(
         { weight: 4, arbitrary: fc.constantFrom(...validValues) },
         fc.jsonValue({ maxDepth: 1, stringUnit: 'binary' }),
       );
-    const serial = mix(GATEWAY_SERIAL, UNIT_SERIAL, 'TG-1');
-    const number = mix(0, 50, 100, -20, 140, 1e308);
+    const serial = createMixedArbitrary(GATEWAY_SERIAL, UNIT_SERIAL, 'TG-1');
+    const number = createMixedArbitrary(0, 50, 100, -20, 140, 1e308);
     const item = fc.record(
       {
         serial,
-        point: mix('affected', 'outlet', 'outside'),
+        point: createMixedArbitrary('affected', 'outlet', 'outside'),
         temp_f: number,
         rh: number,
         value: number,
-        power: mix(true, false),
+        power: createMixedArbitrary(true, false),
         lat: number,
         lng: number,
         battery_pct: number,
         filter_hours: number,
-        fw: mix('1.0', '\0'),
+        fw: createMixedArbitrary('1.0', '\0'),
       },
       { requiredKeys: ['point', 'temp_f', 'rh'] },
     );
@@ -260,7 +260,12 @@ describe('POST /ingest', () => {
       { weight: 9, arbitrary: fc.array(item, { maxLength: 4 }) },
       fc.jsonValue(),
     );
-    const taken_at = mix(NOW, site.getTime(30), site.getTime(600), '1970-01-01T00:00:00+14:00');
+    const taken_at = createMixedArbitrary(
+      NOW,
+      site.getTime(30),
+      site.getTime(600),
+      '1970-01-01T00:00:00+14:00',
+    );
     const body = fc.record(
       { taken_at, points: items, units: items, moisture_readings: items, unit: item },
       { requiredKeys: ['taken_at'] },

@@ -32,7 +32,7 @@ export async function recordSightings(
   `.execute(database);
 }
 
-/** After an outage of the gateway, its units get the whole silence limit to be heard again. */
+/** After an outage of the gateway, its units get the whole silence limit to report again. */
 export async function restartSilenceTimers(
   { database, companyId, now }: CompanyTransaction,
   gatewayId: string,
