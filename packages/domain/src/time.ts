@@ -49,15 +49,27 @@ export function getEndOfDay(date: string, timeZone: string): string {
   return new Date(Date.parse(getLocalDay(date, timeZone).end) - 1).toISOString();
 }
 
+function isWithinDay(timestamp: string, { start, end }: LocalDay): boolean {
+  return start <= timestamp && timestamp < end;
+}
+
 /** Returns a `getLocalDate` that converts zones per distinct day instead of per timestamp. */
 export function createLocalDateResolver(timeZone: string): (timestamp: string) => string {
   const knownDays: LocalDay[] = [];
-  return (timestamp) => {
-    const knownDay = knownDays.findLast(({ start, end }) => start <= timestamp && timestamp < end);
-    if (knownDay) return knownDay.date;
+  let currentDay: LocalDay | undefined;
+
+  function resolveDay(timestamp: string): LocalDay {
+    const knownDay = knownDays.findLast((day) => isWithinDay(timestamp, day));
+    if (knownDay) return knownDay;
     const day = getLocalDay(getLocalDate(timestamp, timeZone), timeZone);
     knownDays.push(day);
-    return day.date;
+    return day;
+  }
+
+  return (timestamp) => {
+    // Timestamps mostly arrive in order, so the previous one's day is the likeliest.
+    if (!currentDay || !isWithinDay(timestamp, currentDay)) currentDay = resolveDay(timestamp);
+    return currentDay.date;
   };
 }
 

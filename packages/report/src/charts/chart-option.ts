@@ -35,6 +35,7 @@ function createLineSeries({ style, samples }: ChartSeries, theme: ChartTheme): L
   const series: LineSeriesOption = {
     type: 'line',
     silent: true,
+    emphasis: { disabled: true },
     clip: false,
     symbol: `path://${style.markerPath}`,
     symbolSize: isDense ? 5 : 7,
@@ -57,7 +58,7 @@ function createLineSeries({ style, samples }: ChartSeries, theme: ChartTheme): L
   // Turning markers off sample by sample would make echarts build a model for each sample.
   return [
     { ...series, lineStyle: { opacity: 0 }, data: markedSamples.map(toCoordinates) },
-    { ...series, showSymbol: false },
+    { ...series, symbol: 'none', showSymbol: false },
   ];
 }
 

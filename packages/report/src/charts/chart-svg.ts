@@ -2,7 +2,7 @@ import { BoundedCache } from '@drying/domain/bounded-cache';
 import { init, use as registerExtension } from 'echarts/core';
 // Each module registers itself. Metro would bundle every chart type from "echarts/charts".
 import 'echarts/lib/chart/line';
-import 'echarts/lib/component/grid';
+import 'echarts/lib/component/gridSimple';
 import 'echarts/lib/component/markArea';
 import 'echarts/lib/component/markLine';
 import { SVGRenderer } from 'echarts/renderers';

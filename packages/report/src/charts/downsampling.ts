@@ -18,16 +18,18 @@ export function downsampleSeries(samples: Sample[], bucketCount = DEFAULT_BUCKET
   if (!first || !last || samples.length <= 2 * bucketCount) return samples;
 
   const bucketWidthMs = (last.timeMs - first.timeMs + 1) / bucketCount;
-  const buckets = new Map<number, { lowest: Sample; highest: Sample }>();
+  const buckets: { lowest: Sample; highest: Sample }[] = [];
+  const getBucketIndex = ({ timeMs }: Sample): number =>
+    Math.floor((timeMs - first.timeMs) / bucketWidthMs);
   for (const sample of samples) {
-    const bucketIndex = Math.floor((sample.timeMs - first.timeMs) / bucketWidthMs);
-    const bucket = buckets.get(bucketIndex);
-    if (!bucket) buckets.set(bucketIndex, { lowest: sample, highest: sample });
-    else if (sample.value < bucket.lowest.value) bucket.lowest = sample;
+    const bucket = (buckets[getBucketIndex(sample)] ??= { lowest: sample, highest: sample });
+    if (sample.value < bucket.lowest.value) bucket.lowest = sample;
     else if (sample.value > bucket.highest.value) bucket.highest = sample;
   }
 
-  const extremes = [...buckets.values()].flatMap(({ lowest, highest }) => [lowest, highest]);
-  const keptSamples = new Set([first, last, ...extremes]);
-  return samples.filter((sample) => sample.isOnSite || keptSamples.has(sample));
+  return samples.filter((sample) => {
+    const bucket = buckets[getBucketIndex(sample)];
+    const isExtreme = sample === bucket?.lowest || sample === bucket?.highest;
+    return isExtreme || sample.isOnSite || sample === first || sample === last;
+  });
 }
