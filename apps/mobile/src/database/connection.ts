@@ -6,10 +6,13 @@ import { LOCAL_TABLES_SQL } from './migrations/0002-local-tables';
 const MIGRATIONS = [SYNCED_TABLES_SQL, LOCAL_TABLES_SQL];
 
 // In WAL mode, only `synchronous = FULL` keeps a commit through a power loss.
+// The cache and the checkpoint interval, 16 MB each, hold the pages that a sync response changes.
 const CONNECTION_PRAGMAS = `
   PRAGMA busy_timeout = 5000;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
+  PRAGMA cache_size = -16000;
+  PRAGMA wal_autocheckpoint = 4000;
 `;
 
 /** The caller must keep other statements off `connection` until the returned promise settles. */

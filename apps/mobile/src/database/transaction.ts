@@ -20,7 +20,7 @@ export class Transaction {
   readonly changedRows = new Map<TableName, Map<string, AnyRow | null>>();
   readonly changedTables = new Set<ObservedTable>();
   readonly changedJobIds = new Set<string>();
-  /** The jobs with a changed row other than the job's own. */
+  /** The jobs with a changed row other than the job's own and its alerts. */
   readonly jobIdsWithChangedChildren = new Set<string>();
   hasQueuedOperations = false;
 
@@ -56,6 +56,6 @@ export class Transaction {
     this.changedTables.add(table);
     if (jobId === null) return;
     this.changedJobIds.add(jobId);
-    if (table !== 'jobs') this.jobIdsWithChangedChildren.add(jobId);
+    if (table !== 'jobs' && table !== 'alert_events') this.jobIdsWithChangedChildren.add(jobId);
   }
 }

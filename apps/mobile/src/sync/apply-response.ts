@@ -34,20 +34,26 @@ function indexPulledRows({ changes }: SyncResponse): ServerVersions {
   return versions;
 }
 
-/** Adds the readings that the server stored as they were sent, and therefore did not return. */
+/** Returns the entries whose readings the server stored as they were sent, and did not return. */
+function findOmittedEntries(batch: QueueEntry[], results: OperationResult[]): Set<QueueEntry> {
+  return new Set(
+    batch.filter((_entry, index) => {
+      const result = results[index];
+      return result?.status === 'applied' && result.is_row_omitted;
+    }),
+  );
+}
+
 function addOmittedRows(
   versions: ServerVersions,
   { author }: Transaction,
-  batch: QueueEntry[],
-  results: OperationResult[],
+  omittedEntries: Set<QueueEntry>,
 ): void {
-  batch.forEach((entry, index) => {
-    const result = results[index];
-    if (result?.status !== 'applied' || !result.is_row_omitted) return;
+  for (const entry of omittedEntries) {
     const rows = getOrCreate(versions, entry.table_name, () => new Map());
     if (!rows.has(entry.row_id))
       rows.set(entry.row_id, applyOperation(null, parseOperation(entry), author));
-  });
+  }
 }
 
 /** Returns the cause of a save's rejection, or undefined when the save was applied. */
@@ -119,9 +125,11 @@ export async function applyResponse(
   state: SyncState,
 ): Promise<void> {
   const versions = indexPulledRows(response);
-  addOmittedRows(versions, transaction, batch, response.results);
+  const omittedEntries = findOmittedEntries(batch, response.results);
   const caughtUpScopes = new Set(response.has_more ? [] : scopes.map(({ scope }) => scope));
   const wasRestored = state.epoch_changed_at !== null;
+  // The stored row of an omitted reading is already the server's, unless it predates a restore.
+  if (wasRestored) addOmittedRows(versions, transaction, omittedEntries);
 
   const { acceptedEntries, rejectedEntries } = await recordRejections(
     transaction,
@@ -133,13 +141,15 @@ export async function applyResponse(
     transaction,
     acceptedEntries,
     (entry) =>
+      omittedEntries.has(entry) ||
       caughtUpScopes.has(getScope(entry)) ||
       versions.get(entry.table_name)?.has(entry.row_id) === true,
     response.server_time,
   );
 
   if (wasRestored) await resolveUnconfirmedRows(transaction, versions, [...caughtUpScopes]);
-  await rebuildRows(transaction, [...settledEntries, ...rejectedEntries], versions);
+  const returnedEntries = settledEntries.filter((entry) => !omittedEntries.has(entry));
+  await rebuildRows(transaction, [...returnedEntries, ...rejectedEntries], versions);
   await advanceScopes(transaction, scopes, response);
   await removeDeletedJobs(transaction, response);
   if (wasRestored && versions.size > 0) await requeueUnblockedSaves(transaction, versions);

@@ -36,6 +36,15 @@ export function groupBySave(entries: QueueEntry[]): QueueEntry[][] {
   return [...groupBy(entries, (entry) => entry.save_id).values()];
 }
 
+/** False when another entry is first in line, as after a retry from Sync issues or a restore. */
+export async function isNextInQueue(
+  connection: SqliteConnection,
+  batch: QueueEntry[],
+): Promise<boolean> {
+  const [oldestEntry] = await listEntries(connection, 'pending', 1);
+  return oldestEntry?.sequence === batch[0]?.sequence;
+}
+
 /** Returns the oldest pending saves that fit the limits: whole saves only, and at least one. */
 export async function loadBatch(
   connection: SqliteConnection,

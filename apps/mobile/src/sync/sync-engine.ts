@@ -3,11 +3,12 @@ import type { ApiClient } from '../api/api-client';
 import { ApiError, isConnectionError, isRefusal } from '../api/api-error';
 import { addListener } from '../database/collections';
 import type { Database } from '../database/database';
+import type { QueueEntry } from '../database/operation-queue';
 import { rebuildRows } from '../database/server-rows';
 import { listRequiredScopes } from '../database/sync-scopes';
 import { loadSyncState, updateSyncState } from '../database/sync-state';
 import { applyResponse } from './apply-response';
-import { groupBySave, loadBatch, RequestLimits } from './batch';
+import { groupBySave, isNextInQueue, loadBatch, RequestLimits } from './batch';
 import { predictNextExchange, PrefetchingSender } from './prefetch';
 import { markRejected } from './rejected-saves';
 import type { ServerClock } from './server-clock';
@@ -143,7 +144,11 @@ export class SyncEngine {
   /** Returns null when nothing is left to upload or pull. */
   private planExchange(caughtUpScopes: Set<string>): Promise<SyncExchange | null> {
     return this.database.read(async (connection) => {
-      const batch = await loadBatch(connection, this.limits.operationCount);
+      const prefetchedBatch = this.sender.getPrefetchedBatch();
+      const batch =
+        prefetchedBatch && (await isNextInQueue(connection, prefetchedBatch))
+          ? prefetchedBatch
+          : await loadBatch(connection, this.limits.operationCount);
       // An upload can change any scope: placing a unit ends its placement on another job.
       if (batch.length > 0) caughtUpScopes.clear();
       const scopes = await listRequiredScopes(connection, [...this.watchCounts.keys()]);
@@ -157,16 +162,20 @@ export class SyncEngine {
 
   /** Returns whether the exchange's scopes are caught up. */
   private async performExchange(exchange: SyncExchange): Promise<boolean> {
+    const pendingResponse = this.sender.send(exchange);
+    // The next batch loads while the server works. Both settle before either can throw.
+    const pendingNextBatch = this.loadNextBatch(exchange);
+    await Promise.allSettled([pendingResponse, pendingNextBatch]);
     let response: SyncResponse;
     try {
-      response = await this.sender.send(exchange);
+      response = await pendingResponse;
     } catch (error) {
       if (!isRefusal(error) || exchange.batch.length === 0) throw error;
       await this.isolateRefusedSave(exchange, error);
       return false;
     }
 
-    await this.prefetchNextExchange(exchange, response);
+    this.prefetchNextExchange(exchange, response, await pendingNextBatch);
     let isCaughtUp = !response.has_more;
     await this.database.write(async (transaction) => {
       const state = await loadSyncState(transaction.connection);
@@ -186,15 +195,21 @@ export class SyncEngine {
     return isCaughtUp;
   }
 
+  private async loadNextBatch({ batch }: SyncExchange): Promise<QueueEntry[]> {
+    const lastEntry = batch.at(-1);
+    if (!lastEntry) return [];
+    return this.database.read((connection) =>
+      loadBatch(connection, this.limits.operationCount, lastEntry.sequence),
+    );
+  }
+
   /** On a slow connection the limits are still changing, and a dropped response costs too much. */
-  private async prefetchNextExchange(
+  private prefetchNextExchange(
     exchange: SyncExchange,
     response: SyncResponse,
-  ): Promise<void> {
+    nextBatch: QueueEntry[],
+  ): void {
     if (!this.limits.isAtMaximum()) return;
-    const nextBatch = await this.database.read((connection) =>
-      loadBatch(connection, this.limits.operationCount, exchange.batch.at(-1)?.sequence),
-    );
     const nextExchange = predictNextExchange(exchange, response, nextBatch);
     if (nextExchange) this.sender.prefetch(nextExchange);
   }

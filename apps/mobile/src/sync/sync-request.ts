@@ -19,14 +19,8 @@ const responseEnvelopeSchema = z.object({
   server_time: z.iso.datetime(),
 });
 
-/** Returns the `operations` and `cursors` members of the request's JSON body. */
-export function serializeExchange({ batch, scopes }: SyncExchange): string {
-  // The queue holds each operation as JSON, so the body needs no second serialization.
-  const operations = batch.map((entry) => entry.body).join();
-  const cursors = JSON.stringify(
-    Object.fromEntries(scopes.map(({ scope, cursor }) => [scope, cursor])),
-  );
-  return `"operations":[${operations}],"cursors":${cursors}`;
+export function serializeCursors({ scopes }: SyncExchange): string {
+  return JSON.stringify(Object.fromEntries(scopes.map(({ scope, cursor }) => [scope, cursor])));
 }
 
 export function sendSyncRequest(
@@ -36,7 +30,9 @@ export function sendSyncRequest(
   signal: AbortSignal,
 ): Promise<SyncResponse> {
   const { batch } = exchange;
-  const body = `{${serializeExchange(exchange)},"page_size":${pageSize},"omit_own_readings":true}`;
+  // The queue holds each operation as JSON, so the body needs no second serialization.
+  const operations = batch.map((entry) => entry.body).join();
+  const body = `{"operations":[${operations}],"cursors":${serializeCursors(exchange)},"page_size":${pageSize},"omit_own_readings":true}`;
 
   return api.request(
     { method: 'POST', path: '/sync', body, contentType: 'application/json', signal },

@@ -9,6 +9,7 @@ import {
   isLatestVersion,
   setFieldVersions,
 } from '../../database/field-versions';
+import { ROW_COLUMNS } from '../../database/schema';
 import type { Member } from '../accounts/authentication';
 import { resolveJobLocationConflict } from './job-location-conflicts';
 import { Rejection, type Operation } from './operation';
@@ -19,14 +20,20 @@ import type { AnyRow, WorkingSet } from './working-set';
 
 type Values = Record<string, unknown>;
 
-function getServerDefaults(table: TableName): Values {
-  const entries = Object.entries<z.ZodType>(TABLES[table].serverFields);
-  return Object.fromEntries(
-    entries.map(([field, schema]) => [field, schema.safeParse(undefined).data]),
-  );
+/** Has every column, because filling a copy is faster than adding fields to an object one by one. */
+function createRowTemplate(table: TableName): Values {
+  const serverFields = Object.entries<z.ZodType>(TABLES[table].serverFields);
+  return Object.fromEntries([
+    ...[...ROW_COLUMNS[table], 'field_versions'].map((column) => [column, null]),
+    ...serverFields.map(([field, schema]) => [field, schema.safeParse(undefined).data]),
+  ]);
 }
 
-const SERVER_DEFAULTS = new Map(TABLE_NAMES.map((table) => [table, getServerDefaults(table)]));
+const ROW_TEMPLATES = new Map(TABLE_NAMES.map((table) => [table, createRowTemplate(table)]));
+
+const INSERT_SCHEMAS = Object.fromEntries(
+  TABLE_NAMES.map((table) => [table, z.compile(ROW_SCHEMAS[table].insert)]),
+) as Record<TableName, z.ZodObject>;
 
 function requireUndeletedJob(rows: WorkingSet, row: AnyRow): void {
   if (typeof row.job_id === 'string' && rows.get('jobs', row.job_id)?.deleted_at) {
@@ -83,7 +90,7 @@ function putRow(
 }
 
 function parseInsertValues({ table, rowId, payload }: Operation): Values {
-  const result = ROW_SCHEMAS[table].insert.safeParse(payload);
+  const result = INSERT_SCHEMAS[table].safeParse(payload);
   if (result.success) return result.data;
   const message = formatSchemaError(result.error);
   const isValidUpdate =
@@ -106,14 +113,13 @@ function applyInsert(rows: WorkingSet, member: Member, operation: Operation): vo
   const writtenFields = isAppendOnly(table)
     ? []
     : Object.keys(values).filter((field) => field in payload);
-  const row: AnyRow = {
+  const row: AnyRow = Object.assign({ ...ROW_TEMPLATES.get(table) }, values, {
     id: rowId,
     created_at: updatedAt,
     updated_at: updatedAt,
     deleted_at: null,
     field_versions: setFieldVersions({}, writtenFields, createVersion(updatedAt, operation.id)),
-  };
-  Object.assign(row, values, SERVER_DEFAULTS.get(table));
+  });
   if ('user_id' in row) row.user_id = member.userId;
   if ('company_id' in row) row.company_id = member.companyId;
 

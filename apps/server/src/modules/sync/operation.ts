@@ -30,11 +30,13 @@ export class Rejection extends Error {
   }
 }
 
-const operationSchema = z.object({
-  table: z.enum(TABLE_NAMES, `must be one of ${TABLE_NAMES.join(', ')}`),
-  op: z.enum(['upsert', 'delete'], 'must be upsert or delete'),
-  payload: z.object({ id: idSchema, updated_at: timestampSchema }, 'must be an object'),
-});
+const operationSchema = z.compile(
+  z.object({
+    table: z.enum(TABLE_NAMES, `must be one of ${TABLE_NAMES.join(', ')}`),
+    op: z.enum(['upsert', 'delete'], 'must be upsert or delete'),
+    payload: z.object({ id: idSchema, updated_at: timestampSchema }, 'must be an object'),
+  }),
+);
 
 export function parseOperation(envelope: OperationEnvelope, now: string): Operation | Rejection {
   const result = operationSchema.safeParse(envelope);

@@ -34,7 +34,7 @@ export function registerSyncRoutes(app: App, context: ServerContext): void {
       bodyLimit: MAX_SYNC_BODY_BYTES,
       schema: {
         summary: 'Apply operations, then pull the rows that changed after the cursors',
-        body: syncRequestSchema,
+        body: z.compile(syncRequestSchema),
         response: { 200: syncResponseSchema },
       },
     },
