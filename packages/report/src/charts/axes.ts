@@ -28,7 +28,7 @@ export interface ValueAxis {
 
 function listTicks(firstDate: string, dayCount: number, timeZone: string): TimeAxis['ticks'] {
   const getTimeMs = (date: string, hour: number): number =>
-    DateTime.fromISO(date, { zone: timeZone }).set({ hour }).toMillis();
+    DateTime.fromISO(`${date}T${String(hour).padStart(2, '0')}`, { zone: timeZone }).toMillis();
 
   if (dayCount === 1) {
     return HOUR_TICKS.map(({ hour, label }) => ({ timeMs: getTimeMs(firstDate, hour), label }));

@@ -17,9 +17,9 @@ async function readJobRecords(
   }
   const jobRows = Object.fromEntries(entries) as Pick<JobRecords, JobTableName>;
   const { placements, power_events, readings, moisture_readings } = jobRows;
-  const equipmentIds = [...placements, ...power_events, ...readings, ...moisture_readings].flatMap(
-    (row) => row.equipment_id ?? [],
-  );
+  const equipmentIds = [...placements, ...power_events, ...readings, ...moisture_readings]
+    .map((row) => row.equipment_id)
+    .filter((id) => id !== null);
   const company = await repository.requireRow('companies', repository.companyId);
 
   return {
