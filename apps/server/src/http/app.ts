@@ -1,5 +1,6 @@
 /** The Fastify instance and the behaviour that every route shares. */
 import { randomUUID } from 'node:crypto';
+import type { Socket } from 'node:net';
 import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 import { constants as zlibConstants } from 'node:zlib';
 import { formatSchemaError } from '@drying/protocol/fields';
@@ -36,11 +37,21 @@ function acceptEmptyJsonBody(app: App): void {
   );
 }
 
-/** `close` ends only idle connections. A busy one would stay open for its keep-alive timeout. */
+/**
+ * `close` ends only connections that are between requests. One that is busy, or that has not sent
+ * its first request, would stay open for its keep-alive timeout.
+ */
 function endConnectionsOnClose(app: App): void {
   let isClosing = false;
+  const sockets = new Set<Socket>();
+  app.server.on('connection', (socket) => {
+    if (isClosing) socket.destroy();
+    sockets.add(socket);
+    socket.once('close', () => sockets.delete(socket));
+  });
   app.addHook('preClose', async () => {
     isClosing = true;
+    for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
   });
   app.addHook('onResponse', async (request) => {
     if (isClosing) request.socket.destroySoon();
