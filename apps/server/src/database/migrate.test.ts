@@ -1,5 +1,4 @@
 import { ROW_SCHEMAS } from '@drying/protocol/row-schemas';
-import { isReadingTable } from '@drying/protocol/sync';
 import { TABLE_NAMES, TABLES } from '@drying/protocol/tables';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { createEmptyDatabase } from '../../../../test/support/test-database';
@@ -59,28 +58,16 @@ it.each(TABLE_NAMES)(
   },
 );
 
-async function listConstraintDefinitions(table) {
-  const rows = await runQuery(
-    'SELECT pg_get_constraintdef(oid) AS definition FROM pg_constraint WHERE conrelid = $1::regclass',
-    [table],
-  );
-  return rows.map(({ definition }) => definition);
-}
-
-it.each(TABLE_NAMES)('includes company_id in the primary key of %s', async (table) => {
-  expect(await listConstraintDefinitions(table)).toContain('PRIMARY KEY (company_id, id)');
-});
-
-// Readings have no foreign keys. table-access.test.ts covers the push's check of their references.
-it.each(
-  TABLE_NAMES.filter(
-    (table) => !isReadingTable(table) && Object.keys(TABLES[table].references).length > 0,
-  ),
-)(
+it.each(TABLE_NAMES)(
   'backs each declared reference of %s with a foreign key that includes company_id',
   async (table) => {
-    const definitions = await listConstraintDefinitions(table);
+    const rows = await runQuery(
+      'SELECT pg_get_constraintdef(oid) AS definition FROM pg_constraint WHERE conrelid = $1::regclass',
+      [table],
+    );
+    const definitions = rows.map(({ definition }) => definition);
 
+    expect(definitions).toContain('PRIMARY KEY (company_id, id)');
     for (const [field, parentTable] of Object.entries(TABLES[table].references)) {
       expect(definitions).toContainEqual(
         expect.stringMatching(

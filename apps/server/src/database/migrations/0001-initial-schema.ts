@@ -23,12 +23,7 @@ const RATING_COLUMNS = `
   rated_amps double precision,
   line_code text`;
 
-/**
- * Readings have no foreign keys, because checking them row by row takes longer than the insert,
- * even for a null. Every writer resolves a reading's references under the company's lock.
- */
-const MEASUREMENT_COLUMNS = `${SYNC_COLUMNS},
-  job_id uuid NOT NULL,
+const MEASUREMENT_COLUMNS = `${JOB_COLUMNS},
   visit_id uuid,
   source text NOT NULL,
   taken_at timestamptz(3) NOT NULL,
@@ -37,7 +32,9 @@ const MEASUREMENT_COLUMNS = `${SYNC_COLUMNS},
   supersedes_id uuid,
   correction_reason text NOT NULL,
   voided boolean NOT NULL,
-  user_id uuid`;
+  user_id uuid,
+  FOREIGN KEY (company_id, job_id, visit_id) REFERENCES visits (company_id, job_id, id),
+  FOREIGN KEY (company_id, equipment_id) REFERENCES equipment`;
 
 export const INITIAL_SCHEMA = `
 CREATE TABLE sync_epoch (
@@ -308,7 +305,10 @@ CREATE TABLE readings (${MEASUREMENT_COLUMNS},
   rh double precision NOT NULL,
   surface_temp_f double precision,
   gpp double precision NOT NULL,
-  dew_point_f double precision
+  dew_point_f double precision,
+  FOREIGN KEY (company_id, job_id, chamber_id) REFERENCES chambers (company_id, job_id, id),
+  FOREIGN KEY (company_id, job_id, placement_id) REFERENCES placements (company_id, job_id, id),
+  FOREIGN KEY (company_id, supersedes_id) REFERENCES readings
 );
 CREATE INDEX ON readings (job_id, company_id, change_number);
 CREATE INDEX ON readings (supersedes_id, company_id) WHERE supersedes_id IS NOT NULL;
@@ -316,7 +316,10 @@ CREATE INDEX ON readings (equipment_id, company_id, taken_at) WHERE equipment_id
 
 CREATE TABLE moisture_readings (${MEASUREMENT_COLUMNS},
   moisture_point_id uuid NOT NULL,
-  value double precision NOT NULL
+  value double precision NOT NULL,
+  FOREIGN KEY (company_id, job_id, moisture_point_id)
+    REFERENCES moisture_points (company_id, job_id, id),
+  FOREIGN KEY (company_id, supersedes_id) REFERENCES moisture_readings
 );
 CREATE INDEX ON moisture_readings (job_id, company_id, change_number);
 CREATE INDEX ON moisture_readings (supersedes_id, company_id) WHERE supersedes_id IS NOT NULL;
