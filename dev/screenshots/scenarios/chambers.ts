@@ -96,7 +96,7 @@ export const scenarios: Scenario[] = [
       await waitForText('Sill plate');
       await capture('point');
       await press('Mark as removed');
-      await waitForText('Checked for asbestos and lead?');
+      await waitForText('Save removal');
       await capture('removal');
       await press('Close');
       await press('Edit point');
