@@ -7,6 +7,7 @@ import {
   press,
   waitForTextToDisappear,
 } from '../../../../../test/support/interactions';
+import { saveJob, saveRow } from '../../../../../test/support/job-operations';
 import {
   createCompany,
   createDemoCompany,
@@ -38,6 +39,19 @@ describe('the Jobs list', () => {
       'Cedar Court water heater',
       '2 stalled',
     ]);
+  });
+
+  it('lists a job under Visited today after an on-site visit', async () => {
+    const admin = await createCompany();
+    const { job_id } = await saveJob(admin, {
+      start_date: '2026-10-07',
+      target_date: '2026-10-10',
+    });
+    await saveRow(admin, 'visits', { job_id, visited_at: server.now().toISOString() });
+
+    await launchApp(admin);
+
+    expect(await screen.findByRole('heading', { name: 'Visited today' })).toBeOnTheScreen();
   });
 
   it('finds a job by words of its name and address, in any case', async () => {
